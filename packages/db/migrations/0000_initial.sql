@@ -1,0 +1,123 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"canonical_email" text NOT NULL,
+	"student" boolean NOT NULL,
+	"referral_code" text NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_canonicalEmail_unique" UNIQUE("canonical_email"),
+	CONSTRAINT "users_referralCode_unique" UNIQUE("referral_code")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"store" text NOT NULL,
+	"purchase_id" text NOT NULL,
+	"user_id" uuid,
+	"product_id" text NOT NULL,
+	"active" boolean NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "entitlements_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
+CREATE TABLE "provider_slots" (
+	"provider" text PRIMARY KEY NOT NULL,
+	"next_free_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "queries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"question" text NOT NULL,
+	"restatement" text,
+	"follow_up_of" uuid,
+	"filters" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"thesis_mode" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'searching' NOT NULL,
+	"failure" text,
+	"search_terms" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"unavailable_origins" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"sentences" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"dropped_sentences" integer DEFAULT 0 NOT NULL,
+	"revision" integer NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"heartbeat_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"query_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"paper" jsonb NOT NULL,
+	CONSTRAINT "one_source_per_number" UNIQUE("query_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "quota_periods" (
+	"user_id" uuid NOT NULL,
+	"period_start" date NOT NULL,
+	"used" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "quota_periods_user_id_period_start_pk" PRIMARY KEY("user_id","period_start")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"invitee_id" uuid,
+	"status" text NOT NULL,
+	"qualified_at" timestamp with time zone,
+	CONSTRAINT "referrals_inviteeId_unique" UNIQUE("invitee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "answer_links" (
+	"id" text PRIMARY KEY NOT NULL,
+	"query_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "answer_links_queryId_unique" UNIQUE("query_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thesis_collections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"style" text NOT NULL,
+	"revision" integer NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "thesis_references" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"collection_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"paper" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queries" ADD CONSTRAINT "queries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_query_id_queries_id_fk" FOREIGN KEY ("query_id") REFERENCES "public"."queries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quota_periods" ADD CONSTRAINT "quota_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_links" ADD CONSTRAINT "answer_links_query_id_queries_id_fk" FOREIGN KEY ("query_id") REFERENCES "public"."queries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thesis_collections" ADD CONSTRAINT "thesis_collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thesis_references" ADD CONSTRAINT "thesis_references_collection_id_thesis_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."thesis_collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_running_query_per_user" ON "queries" USING btree ("user_id") WHERE status in ('searching', 'drafting');--> statement-breakpoint
+CREATE INDEX "queries_user_id_revision_index" ON "queries" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "referrals_inviter_id_status_index" ON "referrals" USING btree ("inviter_id","status");--> statement-breakpoint
+CREATE INDEX "thesis_collections_user_id_revision_index" ON "thesis_collections" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "thesis_references_collection_id_index" ON "thesis_references" USING btree ("collection_id");

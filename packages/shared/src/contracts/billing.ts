@@ -1,0 +1,1 @@
+export type BillingErrorCode = "purchase_invalid" | "purchase_taken";

@@ -1,0 +1,1 @@
+export type ThesisErrorCode = "collection_full";

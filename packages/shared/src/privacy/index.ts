@@ -1,0 +1,3 @@
+export function maskIdentifiers(text: string): string {
+  return text.replace(/\bDNI\s*\d{8}\b/gi, "DNI •••");
+}

@@ -1,0 +1,2 @@
+export const CITATION_STYLES = ["vancouver", "apa7"] as const;
+export type CitationStyle = (typeof CITATION_STYLES)[number];

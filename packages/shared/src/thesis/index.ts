@@ -1,0 +1,5 @@
+export const COLLECTION_NAME_MAX = 80;
+
+export interface ThesisOperation {
+  id: string;
+}

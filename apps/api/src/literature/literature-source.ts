@@ -1,0 +1,24 @@
+import type { Filters, Origin, Paper } from "@sustento/shared";
+
+export interface LiteratureSearch {
+  /** Plain English terms. A record must match one synonym of every concept. */
+  concepts: string[][];
+  filters: Filters;
+}
+
+export interface LiteratureRecord {
+  paper: Paper;
+  kind: "article" | "book" | "patent";
+  /** Set when the record is itself a notice about another paper. */
+  notice: "retraction" | "erratum" | "concern" | null;
+  publicationTypes: string[];
+  meshTerms: string[];
+}
+
+/** Every method rejects when the database fails; an empty list always means "nothing matched". */
+export interface LiteratureSource {
+  /** The ten most relevant records, best first. */
+  search(search: LiteratureSearch, signal: AbortSignal): Promise<LiteratureRecord[]>;
+}
+
+export type Literature = Record<Origin, LiteratureSource>;

@@ -1,0 +1,27 @@
+const UNCOMPILED = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "lucide-react-native",
+  "@shopify/flash-list",
+];
+
+module.exports = {
+  maxWorkers: 2,
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNCOMPILED.join("|")}))`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  })),
+};

@@ -1,0 +1,3 @@
+export function PlansSheet(): null {
+  return null;
+}

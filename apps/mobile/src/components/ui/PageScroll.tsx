@@ -1,0 +1,23 @@
+import type { ComponentProps, ReactElement, Ref } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { useBottomClearance } from "@/hooks/useBottomClearance";
+import { GUTTER, space } from "@/theme";
+
+interface Props extends ComponentProps<typeof ScrollView> {
+  ref?: Ref<ScrollView>;
+}
+
+export function PageScroll({ contentContainerStyle, ...rest }: Props): ReactElement {
+  const paddingBottom = useBottomClearance();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: space.xs },
+});

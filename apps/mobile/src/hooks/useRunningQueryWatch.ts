@@ -1,0 +1,2 @@
+/** Follows the user's running query wherever they are in the app. */
+export function useRunningQueryWatch(): void {}

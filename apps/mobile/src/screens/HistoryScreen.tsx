@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+import { Page, PageScroll, TopBar } from "@/components/ui";
+
+export function HistoryScreen(): ReactElement {
+  return (
+    <Page topBar={<TopBar />}>
+      <PageScroll />
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export interface Billing {
+  getPlans(): Promise<{ productId: string; price: string }[]>;
+}

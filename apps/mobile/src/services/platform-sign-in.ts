@@ -1,0 +1,3 @@
+export interface PlatformSignIn {
+  provider: "apple" | "google";
+}

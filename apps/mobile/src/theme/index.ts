@@ -1,0 +1,4 @@
+export { HERO_COLORS as hero } from "@sustento/shared";
+export * from "./metrics";
+export * from "./scheme";
+export * from "./typography";

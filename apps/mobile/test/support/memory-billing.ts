@@ -1,0 +1,5 @@
+import type { MemoryBackend } from "./memory-backend";
+
+export function createMemoryBilling(_backend: MemoryBackend) {
+  return { getPlans: async () => [] };
+}

@@ -1,0 +1,3 @@
+import type { MemoryBackend } from "./memory-backend";
+
+export function serveThesis(_backend: MemoryBackend) {}

@@ -1,0 +1,17 @@
+import { App } from "@sustento/mobile";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+import { createPhoneServices } from "@/services/phone";
+import type { Services } from "@/services/services";
+import { apiUrl } from "./src/api-url";
+import { createBrowserServices } from "./src/browser";
+import { createLocalBilling } from "./src/local-billing";
+
+const device = Platform.OS === "web" ? createBrowserServices(apiUrl) : createPhoneServices(apiUrl);
+const services: Services = {
+  ...device,
+  billing: createLocalBilling(device.storage),
+  platformSignIn: null,
+};
+
+registerRootComponent(() => <App services={services} />);

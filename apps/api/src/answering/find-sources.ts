@@ -1,6 +1,9 @@
 import type { Filters, Origin, Paper } from "@sustento/shared";
 import type { Services } from "../services";
-import { AnswerFailure } from "./answer-failure";
+import { planSearch } from "./plan/plan-search";
+import { rankPapers } from "./rank/rank-papers";
+import { requiredConcepts } from "./search/rounds";
+import { searchLiterature } from "./search/search-literature";
 
 export interface Inquiry {
   question: string;
@@ -17,10 +20,21 @@ export interface Findings {
   unavailableOrigins: Origin[];
 }
 
-export function findSources(
-  _services: Pick<Services, "settings" | "logger" | "model" | "literature">,
-  _inquiry: Inquiry,
-  _signal: AbortSignal,
+export async function findSources(
+  services: Pick<Services, "settings" | "logger" | "model" | "literature">,
+  inquiry: Inquiry,
+  signal: AbortSignal,
 ): Promise<Findings> {
-  return Promise.reject(new AnswerFailure("search_unavailable"));
+  const plan = await planSearch(services, inquiry, signal);
+  const { concepts, restatement } = plan;
+  if (concepts.length === 0) {
+    return { papers: [], searchTerms: [], restatement, unavailableOrigins: [] };
+  }
+  const found = await searchLiterature(services, { concepts, filters: inquiry.filters }, signal);
+  return {
+    papers: rankPapers(found.candidates, plan),
+    searchTerms: requiredConcepts(concepts).map((concept) => concept.terms),
+    restatement,
+    unavailableOrigins: found.unavailableOrigins,
+  };
 }

@@ -26,9 +26,14 @@ CREATE TABLE "entitlements" (
 	CONSTRAINT "entitlements_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
 );
 --> statement-breakpoint
-CREATE TABLE "provider_slots" (
+CREATE TABLE "provider_turns" (
 	"provider" text PRIMARY KEY NOT NULL,
-	"next_free_at" timestamp with time zone NOT NULL
+	"starts" timestamp with time zone[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "retraction_round" (
+	"under_way" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"checked_up_to" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "queries" (

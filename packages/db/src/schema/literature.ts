@@ -1,8 +1,24 @@
-import { pgTable, text } from "drizzle-orm/pg-core";
+import { sql, type HasGenerated } from "drizzle-orm";
+import { boolean, pgTable, text, type PgTextBuilderInitial } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 
-/** When a provider may next be called, shared by every process. */
-export const providerSlots = pgTable("provider_slots", {
+/** When a provider's latest requests start, newest first, shared by every process. */
+export const providerTurns = pgTable("provider_turns", {
   provider: text().primaryKey(),
-  nextFreeAt: instant().notNull(),
+  starts: instant().array().notNull(),
 });
+
+/** Holds one row while a round of the retraction watch is under way. */
+export const retractionRound = pgTable("retraction_round", {
+  underWay: boolean().primaryKey().default(true),
+  checkedUpTo: text().notNull(),
+});
+
+type WatchKey = HasGenerated<PgTextBuilderInitial<"", [string, ...string[]]>, { type: "always" }>;
+
+/** For a table with a `paper`: the identifier by which the retraction watch finds every copy. */
+export function watchKey(): WatchKey {
+  return text().generatedAlwaysAs(
+    sql`left(coalesce('pmid:' || (paper->>'pmid'), 'pmcid:' || (paper->>'pmcid'), 'doi:' || lower(paper->>'doi')), 300)`,
+  );
+}

@@ -1,4 +1,7 @@
 import type { Filters, Origin, Paper } from "@sustento/shared";
+import type { PaperId } from "./paper-id";
+
+export const SEARCH_SIZE = 10;
 
 export interface LiteratureSearch {
   /** Plain English terms. A record must match one synonym of every concept. */
@@ -19,6 +22,10 @@ export interface LiteratureRecord {
 export interface LiteratureSource {
   /** The ten most relevant records, best first. */
   search(search: LiteratureSearch, signal: AbortSignal): Promise<LiteratureRecord[]>;
+  /** The records of up to 200 identifiers, in any order, retracted ones included. */
+  find(ids: PaperId[], signal: AbortSignal): Promise<LiteratureRecord[]>;
+  /** As `find`, but only those retracted or under concern. It gives way to live questions. */
+  findFlagged(ids: PaperId[], signal: AbortSignal): Promise<LiteratureRecord[]>;
 }
 
 export type Literature = Record<Origin, LiteratureSource>;

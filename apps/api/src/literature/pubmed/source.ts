@@ -1,0 +1,66 @@
+import type { Filters } from "@sustento/shared";
+import type { Foundation } from "../../services";
+import { LiteratureError } from "../literature-error";
+import { SEARCH_SIZE, type LiteratureRecord, type LiteratureSource } from "../literature-source";
+import { MAX_RECORDS_PER_ID, onlyThoseOf, type PaperId } from "../paper-id";
+import { isFlagged } from "../records/classify";
+import { plainConcepts } from "../search-terms";
+import { understoodOf } from "./dropped-words";
+import { createEutils } from "./eutils";
+import type { TakeTurn } from "./turns";
+import { flaggedQuery, idQuery, pubMedWords, searchQuery } from "./write-query";
+
+/** The filter knows of free copies on publishers' sites, which the record itself does not show. */
+function asOpenAccess(record: LiteratureRecord): LiteratureRecord {
+  return { ...record, paper: { ...record.paper, openAccess: true } };
+}
+
+export function createPubMed(
+  foundation: Pick<Foundation, "settings" | "clock">,
+  takeTurn: TakeTurn,
+): LiteratureSource {
+  const live = createEutils(foundation, takeTurn);
+  const background = createEutils(foundation, (_purpose, signal) => takeTurn("background", signal));
+
+  async function bestPmids(
+    concepts: string[][],
+    filters: Filters,
+    signal: AbortSignal,
+  ): Promise<string[]> {
+    if (concepts.length === 0) return [];
+    const query = searchQuery(concepts, filters, foundation.clock.now());
+    const hits = await live.esearch(query, SEARCH_SIZE, signal);
+    const understood = understoodOf(concepts, hits);
+    if (hits.pmids.length === 0 || understood.concepts.some((terms) => terms.length === 0))
+      return [];
+    return understood.widened ? bestPmids(understood.concepts, filters, signal) : hits.pmids;
+  }
+
+  async function pmidsOf(ids: PaperId[], signal: AbortSignal): Promise<string[]> {
+    const given = ids.filter(({ kind }) => kind === "pmid").map(({ value }) => value);
+    const others = ids.filter(({ kind }) => kind !== "pmid");
+    if (others.length === 0) return given;
+    const hits = await live.esearch(idQuery(others), others.length * MAX_RECORDS_PER_ID, signal);
+    return [...given, ...hits.pmids];
+  }
+
+  return {
+    async search({ concepts, filters }, signal) {
+      const pmids = await bestPmids(plainConcepts(concepts, pubMedWords), filters, signal);
+      const records = await live.efetch(pmids, signal);
+      if (pmids.length > 0 && records.length === 0) throw new LiteratureError("bad_reply");
+      return filters.openAccess ? records.map(asOpenAccess) : records;
+    },
+
+    async find(ids, signal) {
+      return onlyThoseOf(ids, await live.efetch(await pmidsOf(ids, signal), signal));
+    },
+
+    // Few papers are ever flagged, so asking which spares fetching all the rest.
+    async findFlagged(ids, signal) {
+      if (ids.length === 0) return [];
+      const { pmids } = await background.esearch(flaggedQuery(ids), ids.length, signal);
+      return onlyThoseOf(ids, await background.efetch(pmids, signal)).filter(isFlagged);
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { providerTurns } from "@sustento/db";
+import { sql, type SQL } from "drizzle-orm";
+import type { Foundation } from "../../services";
+import { LiteratureError } from "../literature-error";
+
+export type Purpose = "search" | "fetch" | "background";
+
+/** Resolves when one request may start, or rejects as "busy" when that would take too long. */
+export type TakeTurn = (purpose: Purpose, signal: AbortSignal) => Promise<void>;
+
+/** NCBI's second, and a margin for requests that travel at different speeds. */
+const WINDOW_MS = 1100;
+/** A fetch may wait longer, since giving up would waste the turns of the searches behind it. */
+const MAX_WAIT_MS = { search: 2000, fetch: 4000 };
+const BACKGROUND_TRIES = 4;
+
+function milliseconds(count: number): SQL {
+  return sql`make_interval(secs => ${count / 1000})`;
+}
+
+/**
+ * A sliding window over every process: a request starts no sooner than a window after the one
+ * `limit` places before it. Unlike even spacing, that never delays a lone question's two requests.
+ */
+export function sharedTurns({ db, settings }: Pick<Foundation, "db" | "settings">): TakeTurn {
+  const limit = settings.NCBI_REQUESTS_PER_SECOND ?? (settings.NCBI_API_KEY ? 10 : 3);
+  const { starts, provider } = providerTurns;
+  const whenFewerThan = (count: number): SQL =>
+    sql`greatest(clock_timestamp(), ${starts}[${count}] + ${milliseconds(WINDOW_MS)})`;
+
+  async function book(condition: SQL): Promise<number | undefined> {
+    const [turn] = await db
+      .insert(providerTurns)
+      .values({ provider: "ncbi", starts: sql`array[clock_timestamp()]` })
+      .onConflictDoUpdate({
+        target: provider,
+        set: { starts: sql`(${whenFewerThan(limit)} || ${starts})[1:${limit}]` },
+        setWhere: condition,
+      })
+      .returning({
+        waitMs: sql`1000 * extract(epoch from ${starts}[1] - clock_timestamp())`.mapWith(Number),
+      });
+    return turn?.waitMs;
+  }
+
+  /** Background work never queues, and leaves two thirds of every window to live questions. */
+  async function bookSpare(signal: AbortSignal): Promise<number | undefined> {
+    const isQuiet = sql`${whenFewerThan(Math.max(1, Math.floor(limit / 3)))} <= clock_timestamp()`;
+    for (let tries = 1; ; tries++) {
+      const waitMs = await book(isQuiet);
+      if (waitMs !== undefined || tries === BACKGROUND_TRIES) return waitMs;
+      await sleep(WINDOW_MS, null, { signal });
+    }
+  }
+
+  return async (purpose, signal) => {
+    signal.throwIfAborted();
+    const waitMs = await (purpose === "background"
+      ? bookSpare(signal)
+      : book(
+          sql`${whenFewerThan(limit)} <= clock_timestamp() + ${milliseconds(MAX_WAIT_MS[purpose])}`,
+        ));
+    if (waitMs === undefined) throw new LiteratureError("busy");
+    if (waitMs > 0) await sleep(waitMs, null, { signal });
+  };
+}

@@ -1,0 +1,26 @@
+export interface Row {
+  measure: string;
+  figure: string;
+  target: string;
+  outcome: "met" | "missed" | "not measured";
+  /** Missing it fails the run. */
+  mustHold?: boolean;
+}
+
+export interface EvalContext {
+  /** The absolute path of the folder that holds wire/, eval/ and cases/. */
+  dataFolder: string;
+  /** Whether MODEL_URL names a real model. Without one, its rows are `notMeasured`. */
+  hasModel: boolean;
+}
+
+/** The default export of each file in parts/. */
+export type Part = (context: EvalContext) => Row[] | Promise<Row[]>;
+
+export function outcomeOf(isMet: boolean): Row["outcome"] {
+  return isMet ? "met" : "missed";
+}
+
+export function notMeasured(measure: string, target: string): Row {
+  return { measure, figure: "needs MODEL_URL", target, outcome: "not measured" };
+}

@@ -6,6 +6,7 @@ import answer from "./es/answer.json";
 import ask from "./es/ask.json";
 import common from "./es/common.json";
 import history from "./es/history.json";
+import legal from "./es/legal.json";
 import plans from "./es/plans.json";
 import sharing from "./es/sharing.json";
 import signIn from "./es/signIn.json";
@@ -17,6 +18,7 @@ const es = {
   ask,
   common,
   history,
+  legal,
   plans,
   sharing,
   signIn,

@@ -27,3 +27,4 @@ export { Surface } from "./Surface";
 export { ThemedText } from "./ThemedText";
 export { ToneTag } from "./ToneTag";
 export { TopBar } from "./TopBar";
+export { ListFailure, ListLoading } from "./ListStates";

@@ -1,6 +1,59 @@
+CREATE TABLE "code_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"address_hash" text NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "consents" (
+	"user_id" uuid NOT NULL,
+	"version" text NOT NULL,
+	"accepted_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "consents_user_id_version_pk" PRIMARY KEY("user_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"user_id" uuid NOT NULL,
+	"device_hash" text NOT NULL,
+	CONSTRAINT "devices_user_id_device_hash_pk" PRIMARY KEY("user_id","device_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"address_hash" text NOT NULL,
+	"recipient" text NOT NULL,
+	"purpose" text NOT NULL,
+	"user_id" uuid,
+	"code_hash" text NOT NULL,
+	"misses" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "former_addresses" (
+	"address_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"period_start" date,
+	"used" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "platform_identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sealed_grant" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "platform_identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_nonces" (
+	"nonce" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -10,6 +63,8 @@ CREATE TABLE "users" (
 	"canonical_email" text NOT NULL,
 	"student" boolean NOT NULL,
 	"referral_code" text NOT NULL,
+	"ever_answered" boolean DEFAULT false NOT NULL,
+	"came_back" boolean DEFAULT false NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_canonicalEmail_unique" UNIQUE("canonical_email"),
@@ -76,11 +131,17 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "former_invitee_devices" (
+	"device_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "referrals" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"inviter_id" uuid NOT NULL,
 	"invitee_id" uuid,
 	"status" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"qualified_at" timestamp with time zone,
 	CONSTRAINT "referrals_inviteeId_unique" UNIQUE("invitee_id")
 );
@@ -108,6 +169,11 @@ CREATE TABLE "thesis_references" (
 	"paper" jsonb NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_addresses" ADD CONSTRAINT "former_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queries" ADD CONSTRAINT "queries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -118,11 +184,18 @@ ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIG
 ALTER TABLE "answer_links" ADD CONSTRAINT "answer_links_query_id_queries_id_fk" FOREIGN KEY ("query_id") REFERENCES "public"."queries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thesis_collections" ADD CONSTRAINT "thesis_collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thesis_references" ADD CONSTRAINT "thesis_references_collection_id_thesis_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."thesis_collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "code_events_address_hash_index" ON "code_events" USING btree ("address_hash");--> statement-breakpoint
+CREATE INDEX "devices_device_hash_index" ON "devices" USING btree ("device_hash");--> statement-breakpoint
+CREATE INDEX "email_codes_address_hash_index" ON "email_codes" USING btree ("address_hash");--> statement-breakpoint
+CREATE INDEX "email_codes_user_id_index" ON "email_codes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "former_addresses_user_id_index" ON "former_addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "platform_identities_user_id_index" ON "platform_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_running_query_per_user" ON "queries" USING btree ("user_id") WHERE status in ('searching', 'drafting');--> statement-breakpoint
 CREATE INDEX "queries_user_id_revision_index" ON "queries" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "referrals_inviter_id_status_index" ON "referrals" USING btree ("inviter_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "no_mutual_invites" ON "referrals" USING btree (least(inviter_id, invitee_id),greatest(inviter_id, invitee_id)) WHERE invitee_id is not null;--> statement-breakpoint
 CREATE INDEX "thesis_collections_user_id_revision_index" ON "thesis_collections" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "thesis_references_collection_id_index" ON "thesis_references" USING btree ("collection_id");

@@ -1,9 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
-import { sessions } from "@sustento/db";
+import { sessions, type Executor } from "@sustento/db";
 import { and, eq, gt } from "drizzle-orm";
-import type { Foundation } from "../services";
+import type { Clock, Foundation } from "../services";
+import { after, DAY_MS } from "./durations";
 
-const SIGN_IN_LASTS_MS = 180 * 24 * 60 * 60 * 1000;
+const SIGN_IN_LASTS_MS = 180 * DAY_MS;
 
 export interface SignIn {
   userId: string;
@@ -14,9 +15,12 @@ function hashOf(token: string): string {
   return createHash("sha256").update(token).digest("base64url");
 }
 
-export async function openSignIn({ db, clock }: Foundation, userId: string): Promise<string> {
+export async function openSignIn(
+  { db, clock }: { db: Executor; clock: Clock },
+  userId: string,
+): Promise<string> {
   const token = randomBytes(32).toString("base64url");
-  const expiresAt = new Date(clock.now().getTime() + SIGN_IN_LASTS_MS);
+  const expiresAt = after(clock.now(), SIGN_IN_LASTS_MS);
   await db.insert(sessions).values({ tokenHash: hashOf(token), userId, expiresAt });
   return token;
 }
@@ -30,4 +34,8 @@ export async function findSignIn(
     .from(sessions)
     .where(and(eq(sessions.tokenHash, hashOf(token)), gt(sessions.expiresAt, clock.now())));
   return signIn;
+}
+
+export async function endSignIn({ db }: Foundation, tokenHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }

@@ -1,0 +1,24 @@
+import type { Transaction } from "@sustento/db";
+import { sql } from "drizzle-orm";
+import { keyedHash } from "../lib/keyed-hash";
+import type { Settings } from "../settings";
+
+const GMAIL_DOMAINS = ["gmail.com", "googlemail.com"];
+
+/** One spelling for all that reach the same mailbox. Takes an address that `emailSchema` gave. */
+export function canonicalAddress(email: string): string {
+  const [local = "", domain = ""] = email.split("@");
+  const untagged = local.replace(/(?!^)\+.*/, "");
+  return GMAIL_DOMAINS.includes(domain)
+    ? `${untagged.replaceAll(".", "")}@gmail.com`
+    : `${untagged}@${domain}`;
+}
+
+export function hashAddress(settings: Settings, email: string): string {
+  return keyedHash(settings, "address", canonicalAddress(email));
+}
+
+/** Transactions about one address take turns, whether or not it has an account yet. */
+export async function lockAddress(tx: Transaction, addressHash: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${addressHash}, 0))`);
+}

@@ -1,0 +1,74 @@
+import { codeEvents, emailCodes, type Transaction } from "@sustento/db";
+import { and, eq, inArray, sql } from "drizzle-orm";
+import { t } from "../../i18n";
+import { ApiError } from "../../lib/api-error";
+import type { Foundation } from "../../services";
+import { hashAddress, lockAddress } from "../addresses";
+import { spendFromNetwork } from "../network-limit";
+import { hashCode, waitText, type CodeRequest } from "./code-request";
+import { secondsUntilAllowed, TRIES_PER_CODE } from "./limits";
+
+type Guess = CodeRequest & { code: string };
+
+function lockedOut(retryAfterSeconds: number): ApiError {
+  const message = t("accounts:errors.locked_out", { wait: waitText(retryAfterSeconds) });
+  return new ApiError(429, "too_many_attempts", message, { retryAfterSeconds });
+}
+
+function refusal(code: "code_wrong" | "code_expired" | "too_many_attempts"): ApiError {
+  return new ApiError(code === "too_many_attempts" ? 429 : 400, code, t(`accounts:errors.${code}`));
+}
+
+/** Returns the refusal, since throwing it would roll back the count of wrong guesses. */
+async function judge(
+  tx: Transaction,
+  { settings, clock }: Foundation,
+  { email, code, purpose, userId }: Guess,
+): Promise<string | ApiError> {
+  const addressHash = hashAddress(settings, email);
+  await lockAddress(tx, addressHash);
+  const now = clock.now();
+  const wait = await secondsUntilAllowed(tx, addressHash, "missed", now);
+  if (wait > 0) return lockedOut(wait);
+
+  const sentForThis = and(
+    eq(emailCodes.addressHash, addressHash),
+    eq(emailCodes.purpose, purpose),
+    userId ? eq(emailCodes.userId, userId) : undefined,
+  );
+  const sent = await tx.select().from(emailCodes).where(sentForThis);
+  const fresh = sent.filter(({ expiresAt }) => expiresAt > now);
+  const open = fresh.filter(({ misses }) => misses < TRIES_PER_CODE);
+  if (fresh.length === 0) return refusal("code_expired");
+  if (open.length === 0) return refusal("too_many_attempts");
+
+  const matches = sent.filter(({ id, codeHash }) => codeHash === hashCode(settings, id, code));
+  const right = matches.find((match) => open.includes(match));
+  if (right) {
+    await tx.delete(emailCodes).where(sentForThis);
+    return right.recipient;
+  }
+
+  await tx.insert(codeEvents).values({ addressHash, kind: "missed", at: now });
+  const openIds = open.map(({ id }) => id);
+  await tx
+    .update(emailCodes)
+    .set({ misses: sql`${emailCodes.misses} + 1` })
+    .where(inArray(emailCodes.id, openIds));
+  return refusal(matches.length > 0 ? "code_expired" : "code_wrong");
+}
+
+/** Spends a right code and acts on the address that it proves, both or neither. */
+export async function redeemCode<Result>(
+  foundation: Foundation,
+  guess: Guess,
+  act: (tx: Transaction, provenEmail: string) => Promise<Result>,
+): Promise<Result> {
+  await spendFromNetwork(foundation, "try-code", guess.clientAddress);
+  const outcome = await foundation.db.transaction(async (tx) => {
+    const verdict = await judge(tx, foundation, guess);
+    return verdict instanceof ApiError ? verdict : act(tx, verdict);
+  });
+  if (outcome instanceof ApiError) throw outcome;
+  return outcome;
+}

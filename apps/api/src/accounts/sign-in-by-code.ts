@@ -1,0 +1,17 @@
+import type { Admission, authEndpoints, ParsedInputOf } from "@sustento/shared";
+import type { Foundation } from "../services";
+import { admit, register } from "./admit";
+import { redeemCode } from "./codes/redeem-code";
+import { findUserByAddress } from "./users";
+
+export function signInByCode(
+  foundation: Foundation,
+  { email, code, ...arrival }: ParsedInputOf<typeof authEndpoints.verifyCode>,
+  clientAddress: string,
+): Promise<Admission> {
+  const guess = { email, code, clientAddress, purpose: "sign_in" } as const;
+  return redeemCode(foundation, guess, async (tx, proven) => {
+    const user = (await findUserByAddress(tx, proven)) ?? (await register(tx, foundation, proven));
+    return admit(tx, foundation, user, arrival);
+  });
+}

@@ -1,2 +1,2 @@
-export const CITATION_STYLES = ["vancouver", "apa7"] as const;
-export type CitationStyle = (typeof CITATION_STYLES)[number];
+export * from "./bibliography";
+export { referenceRecord, type ReferenceRecord } from "./record";

@@ -23,6 +23,7 @@ export async function startServer(services: Services): Promise<RunningServer> {
       server.close();
       await jobs.stop();
       server.closeAllConnections();
+      await services.wakeups.close();
       await services.db.$client.end();
     },
   };

@@ -91,12 +91,29 @@ CREATE TABLE "retraction_round" (
 	"checked_up_to" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "answer_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"query_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"comment" text NOT NULL,
+	"unmailed_answer" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_queries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "queries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"question" text NOT NULL,
 	"restatement" text,
 	"follow_up_of" uuid,
+	"earlier_question" text,
 	"filters" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"thesis_mode" boolean DEFAULT false NOT NULL,
 	"status" text DEFAULT 'searching' NOT NULL,
@@ -105,8 +122,10 @@ CREATE TABLE "queries" (
 	"unavailable_origins" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"sentences" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"dropped_sentences" integer DEFAULT 0 NOT NULL,
+	"withdrawn_sentences" integer DEFAULT 0 NOT NULL,
 	"revision" integer NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"started_at" timestamp with time zone,
 	"heartbeat_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -115,7 +134,16 @@ CREATE TABLE "sources" (
 	"query_id" uuid NOT NULL,
 	"number" integer NOT NULL,
 	"paper" jsonb NOT NULL,
+	"watch_key" text GENERATED ALWAYS AS (left(coalesce('pmid:' || (paper->>'pmid'), 'pmcid:' || (paper->>'pmcid'), 'doi:' || lower(paper->>'doi')), 300)) STORED,
 	CONSTRAINT "one_source_per_number" UNIQUE("query_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"query_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"period_start" date NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "quota_periods" (
@@ -176,8 +204,11 @@ ALTER TABLE "former_addresses" ADD CONSTRAINT "former_addresses_user_id_users_id
 ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_reports" ADD CONSTRAINT "answer_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_queries" ADD CONSTRAINT "deleted_queries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queries" ADD CONSTRAINT "queries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_query_id_queries_id_fk" FOREIGN KEY ("query_id") REFERENCES "public"."queries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quota_periods" ADD CONSTRAINT "quota_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -193,8 +224,12 @@ CREATE INDEX "platform_identities_user_id_index" ON "platform_identities" USING 
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "answer_reports_user_id_index" ON "answer_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "deleted_queries_user_id_revision_index" ON "deleted_queries" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_running_query_per_user" ON "queries" USING btree ("user_id") WHERE status in ('searching', 'drafting');--> statement-breakpoint
 CREATE INDEX "queries_user_id_revision_index" ON "queries" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "sources_watch_key_index" ON "sources" USING btree ("watch_key");--> statement-breakpoint
+CREATE INDEX "charges_user_id_created_at_index" ON "charges" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "referrals_inviter_id_status_index" ON "referrals" USING btree ("inviter_id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "no_mutual_invites" ON "referrals" USING btree (least(inviter_id, invitee_id),greatest(inviter_id, invitee_id)) WHERE invitee_id is not null;--> statement-breakpoint
 CREATE INDEX "thesis_collections_user_id_revision_index" ON "thesis_collections" USING btree ("user_id","revision");--> statement-breakpoint

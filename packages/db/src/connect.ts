@@ -1,21 +1,24 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
-import pg from "pg";
+import type pg from "pg";
+import { createPool, type PoolOptions } from "./pool";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 /** For statements that run as well alone as inside a transaction. */
 export type Executor = Database | Transaction;
 
-interface ConnectOptions {
-  url: string;
-  poolSize: number;
-  onConnectionError: (error: Error) => void;
-}
-
-export function connectDatabase({ url, poolSize, onConnectionError }: ConnectOptions): Database {
-  const pool = new pg.Pool({ connectionString: url, max: poolSize, connectionTimeoutMillis: 5000 });
-  // A connection that breaks with no listener would end the process, idle or checked out.
-  pool.on("error", onConnectionError);
-  pool.on("connect", (client) => client.on("error", onConnectionError));
-  return drizzle({ client: pool, casing: "snake_case" });
+export function connectDatabase(options: PoolOptions): Database {
+  const pool = createPool(options);
+  const db = drizzle({ client: pool, casing: "snake_case" });
+  // Left to itself, Drizzle never gives a connection back when BEGIN fails on it, so each outage
+  // would shrink the pool for good.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: "snake_case" }).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }

@@ -1,3 +1,4 @@
 import type { Job } from "../jobs/job";
+import { mailReportJob } from "../queries/report";
 
-export const queryJobs: Job[] = [];
+export const queryJobs: Job[] = [mailReportJob];

@@ -4,6 +4,7 @@ import { createScratchDatabase } from "@sustento/db/testing";
 import { afterAll, inject } from "vitest";
 import { openSignIn } from "../../src/accounts/sessions";
 import { createApp } from "../../src/app";
+import { startJobs, type RunningJobs } from "../../src/jobs/runner";
 import type { Mail } from "../../src/mail/mailer";
 import { realFoundation } from "../../src/real-services";
 import type { Services } from "../../src/services";
@@ -27,7 +28,10 @@ export async function startTestApi(environment: Environment = {}) {
   } as Services;
   const app = createApp(services);
 
+  let jobs: RunningJobs | undefined;
   afterAll(async () => {
+    await jobs?.stop();
+    await services.wakeups.close();
     await services.db.$client.end();
     await database.drop();
   });
@@ -67,6 +71,8 @@ export async function startTestApi(environment: Environment = {}) {
     nobody: clientFor(),
     clientFor,
     signIn,
+    /** Until this is called, submitted queries and other jobs wait in the queue. */
+    startJobs: async () => void (jobs ??= await startJobs(services)),
     advanceClock: (ms: number) => void (skewMs += ms),
   };
 }

@@ -1,5 +1,6 @@
-import { date, integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "./accounts";
+import { instant } from "./columns";
 
 export const quotaPeriods = pgTable(
   "quota_periods",
@@ -12,4 +13,22 @@ export const quotaPeriods = pgTable(
     used: integer().notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.userId, table.periodStart] })],
+);
+
+/**
+ * One text-free row for each query ever submitted, deleted ones included. A period's `used` counts
+ * those that are `reserved` or `charged`; the other states say why the query was given back.
+ */
+export const charges = pgTable(
+  "charges",
+  {
+    queryId: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    periodStart: date().notNull(),
+    state: text({ enum: ["reserved", "charged", "empty", "cancelled", "our_failure"] }).notNull(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.userId, table.createdAt)],
 );

@@ -7,7 +7,11 @@ export type QueryErrorCode = "quota_exhausted" | "query_running" | "query_change
 export const REPORT_REASONS = ["unsupported", "harmful", "irrelevant", "other"] as const;
 export const REPORT_COMMENT_MAX = 1000;
 
-const queryId = z.object({ id: z.uuid() });
+const MAX_REVISION = 2 ** 31 - 1;
+
+// iOS writes UUIDs in capitals, and PostgreSQL gives them back in lower case.
+const clientId = z.uuid().toLowerCase();
+const queryId = z.object({ id: clientId });
 
 export const queryEndpoints = {
   submit: {
@@ -19,9 +23,9 @@ export const queryEndpoints = {
       question: questionSchema,
       thesisMode: z.boolean().default(false),
       filters: filtersSchema.default({}),
-      followUpOf: z.uuid().nullish(),
+      followUpOf: clientId.nullish(),
       /** An uncharged query that this one replaces in the history. */
-      retryOf: z.uuid().optional(),
+      retryOf: clientId.optional(),
     }),
     reply: querySchema,
   },
@@ -57,7 +61,9 @@ export const queryEndpoints = {
     path: "/history",
     summary: "Page through the queries changed or deleted after a cursor, oldest change first.",
     access: "user",
-    input: z.object({ cursor: z.coerce.number<number>().int().nonnegative().default(0) }),
+    input: z.object({
+      cursor: z.coerce.number<number>().int().nonnegative().max(MAX_REVISION).default(0),
+    }),
     reply: z.object({
       queries: z.array(querySchema),
       deletedIds: z.array(z.uuid()),

@@ -1,0 +1,42 @@
+import { queries } from "@sustento/db";
+import { and, eq, or, sql, type SQL } from "drizzle-orm";
+import type { Runtime } from "../services";
+import { running } from "./running";
+import { settleQuery } from "./settle";
+
+const STALE_AFTER = sql`interval '10 seconds'`;
+
+// A query has no heartbeat of its own until a worker starts it, so until then its job speaks for it.
+const workerIsGone = sql<boolean>`(
+  ${queries.heartbeatAt} < now() - ${STALE_AFTER}
+  and not exists (
+    select from graphile_worker.jobs job
+    where job.key = ${queries}.id::text
+      and (job.attempts = 0 or job.locked_at > now() - ${STALE_AFTER})
+  )
+)`;
+
+async function release(runtime: Runtime, scope?: SQL): Promise<boolean> {
+  const queuedTooLong = sql`(
+    ${queries.startedAt} is null
+    and ${queries.createdAt} < now() - ${runtime.settings.SEARCH_TIMEOUT_MS} * interval '1 ms'
+  )`;
+  const abandoned = await runtime.db
+    .select({ id: queries.id, userId: queries.userId, workerIsGone })
+    .from(queries)
+    .where(and(running, scope, or(workerIsGone, queuedTooLong)));
+  for (const query of abandoned) {
+    const failure = query.workerIsGone ? "interrupted" : "search_timeout";
+    await settleQuery(runtime, query, { status: "failed", failure });
+  }
+  return abandoned.length > 0;
+}
+
+/** Fails and refunds the user's running query if nobody is working on it. True if it did. */
+export function releaseAbandonedQuery(runtime: Runtime, userId: string): Promise<boolean> {
+  return release(runtime, eq(queries.userId, userId));
+}
+
+export async function releaseAllAbandoned(runtime: Runtime): Promise<void> {
+  await release(runtime);
+}

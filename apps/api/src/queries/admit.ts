@@ -1,0 +1,51 @@
+import { charges, queries, users, type Transaction } from "@sustento/db";
+import { and, eq, isNull, sql } from "drizzle-orm";
+import { t } from "../i18n";
+import { ApiError, notFound, unauthorized } from "../lib/api-error";
+import { readAllowance } from "../quota/allowance";
+import { throttledSeconds } from "../quota/throttle";
+import type { Settings } from "../settings";
+import { running } from "./running";
+
+const BUSY_RETRY_SECONDS = 10;
+
+/** Refuses a new query that may not start now. The user's row must be locked. */
+export async function admitQuery(
+  tx: Transaction,
+  settings: Settings,
+  userId: string,
+  queryId: string,
+): Promise<void> {
+  const [facts] = await tx
+    .select({
+      usesOfId: tx.$count(charges, eq(charges.queryId, queryId)),
+      runningId: sql<string | null>`${tx
+        .select({ id: queries.id })
+        .from(queries)
+        .where(and(eq(queries.userId, userId), running))}`,
+      throttledSeconds: throttledSeconds(userId),
+      waiting: tx.$count(queries, and(running, isNull(queries.startedAt))),
+    })
+    .from(users)
+    .where(eq(users.id, userId));
+  if (!facts) throw unauthorized();
+  if (facts.usesOfId > 0) throw notFound();
+  if (facts.runningId)
+    throw new ApiError(409, "query_running", t("queries:errors.query_running"), {
+      runningId: facts.runningId,
+    });
+
+  const { quota } = await readAllowance(tx, userId);
+  if (quota.remaining === 0)
+    throw new ApiError(402, "quota_exhausted", t("queries:errors.quota_exhausted"));
+  if (facts.throttledSeconds) {
+    const count = Math.ceil(facts.throttledSeconds / 60);
+    throw new ApiError(429, "rate_limited", t("queries:errors.throttled", { count }), {
+      retryAfterSeconds: facts.throttledSeconds,
+    });
+  }
+  if (facts.waiting >= settings.ANSWER_QUEUE_LIMIT)
+    throw new ApiError(503, "unavailable", t("queries:errors.busy"), {
+      retryAfterSeconds: BUSY_RETRY_SECONDS,
+    });
+}

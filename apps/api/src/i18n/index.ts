@@ -1,4 +1,4 @@
-import { evidenceTexts, validationTexts } from "@sustento/shared";
+import { adviceTexts, evidenceTexts, validationTexts } from "@sustento/shared";
 import { createInstance } from "i18next";
 import accounts from "./es/accounts.json";
 import billing from "./es/billing.json";
@@ -16,6 +16,7 @@ const es = {
   pages,
   queries,
   thesis,
+  advice: adviceTexts,
   evidence: evidenceTexts,
   validation: validationTexts,
 };

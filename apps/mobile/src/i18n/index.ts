@@ -1,4 +1,4 @@
-import { evidenceTexts, validationTexts } from "@sustento/shared";
+import { adviceTexts, evidenceTexts, validationTexts } from "@sustento/shared";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import account from "./es/account.json";
@@ -23,6 +23,7 @@ const es = {
   sharing,
   signIn,
   thesis,
+  advice: adviceTexts,
   evidence: evidenceTexts,
   validation: validationTexts,
 };

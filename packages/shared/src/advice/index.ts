@@ -1,0 +1,1 @@
+export { default as adviceTexts } from "./advice.es.json";

@@ -1,0 +1,74 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { queryEndpoints, REPORT_REASONS } from "@sustento/shared";
+import type { ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { ChipGroup } from "@/components/ask/ChipGroup";
+import { ActionButton, ChoiceChip, FieldProblem, LabeledField, Sheet } from "@/components/ui";
+import { useOnline } from "@/hooks/useOnline";
+import { useReportAnswer } from "@/hooks/useReportAnswer";
+import { errorText, validationText } from "@/lib/error-text";
+import { showSnack } from "@/stores/snack";
+
+const resolver = zodResolver(queryEndpoints.report.input);
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  queryId: string;
+}
+
+export function ReportSheet({ open, onClose, queryId }: Props): ReactElement {
+  const { t } = useTranslation(["answer", "ask", "common"]);
+  const online = useOnline();
+  const { mutate, error, isPending } = useReportAnswer();
+  const { control, handleSubmit, reset } = useForm({
+    resolver,
+    defaultValues: { id: queryId, comment: "" },
+  });
+  const reason = useController({ control, name: "reason" });
+  const comment = useController({ control, name: "comment" });
+
+  const send = handleSubmit((report) =>
+    mutate(report, {
+      onSuccess() {
+        showSnack({ tone: "good", text: t("report.sent") });
+        reset();
+        onClose();
+      },
+    }),
+  );
+
+  return (
+    <Sheet open={open} onClose={onClose} title={t("report.title")} subtitle={t("report.subtitle")}>
+      <ChipGroup role="radiogroup" label={t("report.reason")}>
+        {REPORT_REASONS.map((option) => (
+          <ChoiceChip
+            key={option}
+            role="radio"
+            label={t(`report.reasons.${option}`)}
+            chosen={option === reason.field.value}
+            onPress={() => reason.field.onChange(option)}
+          />
+        ))}
+      </ChipGroup>
+      <FieldProblem text={reason.fieldState.error && t("report.reasonRequired")} />
+      <LabeledField
+        multiline
+        label={t("report.comment")}
+        placeholder={t("ask:patientData")}
+        value={comment.field.value}
+        onChangeText={comment.field.onChange}
+        problem={validationText(comment.fieldState.error?.message)}
+      />
+      <FieldProblem text={error ? errorText(error) : undefined} />
+      <ActionButton
+        size="large"
+        label={t(online ? "report.send" : "common:offline")}
+        disabled={!online}
+        busy={isPending}
+        onPress={() => void send()}
+      />
+    </Sheet>
+  );
+}

@@ -1,22 +1,88 @@
-import type { Paper, Sentence } from "@sustento/shared";
+import type { Sentence } from "@sustento/shared";
+import { ModelError, type LanguageModel } from "../model/language-model";
 import type { Services } from "../services";
 import { AnswerFailure } from "./answer-failure";
+import { examinerOf } from "./check/examine";
+import { meaningPrompt, type EvidencedClaim } from "./check/meaning";
+import { draftPrompt, type Brief } from "./draft/prompt";
+import { readAhead } from "./draft/read-ahead";
+import { DraftReader, type Reading } from "./draft/reader/draft-reader";
+import { standAlone } from "./draft/stand-alone";
 
-export interface Brief {
-  question: string;
-  searchTerms: string[][];
-  /** Source n is `papers[n - 1]`. */
-  papers: Paper[];
-}
-
+export type { Brief };
 export type DropReason = "markers" | "language" | "figures" | "meaning";
 export type Verdict = { kept: Sentence } | { dropped: DropReason };
 
+type DraftServices = Pick<Services, "settings" | "logger" | "model">;
+
+async function* readDraft(
+  { model, settings }: DraftServices,
+  brief: Brief,
+  signal: AbortSignal,
+): AsyncGenerator<Reading[]> {
+  const reader = new DraftReader(brief.papers.length);
+  // Small models loop, and a sentence said twice is neither news nor a loss.
+  const said = new Set<string>();
+  const isNew = (reading: Reading): boolean =>
+    "dropped" in reading || said.size < said.add(reading.text).size;
+  try {
+    for await (const part of model.prose(draftPrompt(brief, settings), signal)) {
+      yield ("text" in part ? reader.read(part.text) : reader.finish(part.finish)).filter(isNew);
+    }
+    if (reader.isEmpty) throw new ModelError("no_content");
+  } catch (cause) {
+    signal.throwIfAborted();
+    throw new AnswerFailure("model_unavailable", { cause });
+  }
+}
+
+async function supportedAmong(
+  claims: EvidencedClaim[],
+  model: LanguageModel,
+  signal: AbortSignal,
+): Promise<EvidencedClaim[]> {
+  if (claims.length === 0) return [];
+  try {
+    const { supported } = await model.json(meaningPrompt(claims), signal);
+    return claims.filter((_, index) => supported[index]);
+  } catch (cause) {
+    signal.throwIfAborted();
+    throw new AnswerFailure("check_unavailable", { cause });
+  }
+}
+
 /** One verdict for each sentence of the model's draft, in order, as soon as it is known. */
-export function draftAnswer(
-  _services: Pick<Services, "settings" | "logger" | "model">,
-  _brief: Brief,
-  _signal: AbortSignal,
+export async function* draftAnswer(
+  services: DraftServices,
+  brief: Brief,
+  callerSignal: AbortSignal,
 ): AsyncIterable<Verdict> {
-  throw new AnswerFailure("model_unavailable");
+  // Whichever of the draft and the check fails first ends the other's call.
+  const calls = new AbortController();
+  const signal = AbortSignal.any([callerSignal, calls.signal]);
+  const draft = readAhead(readDraft(services, brief, signal), (error) => calls.abort(error));
+  const examine = examinerOf(brief.papers);
+  let followsKept = false;
+  try {
+    for await (const readings of draft) {
+      const examined = readings.map((each) => ("text" in each ? examine(each.text) : each));
+      const claims = examined.filter((each) => "text" in each);
+      const supported = await supportedAmong(claims, services.model, signal);
+      for (const each of examined) {
+        callerSignal.throwIfAborted();
+        const verdict: Verdict =
+          "text" in each ? verdictOn(each, supported.includes(each), followsKept) : each;
+        followsKept = "kept" in verdict;
+        yield verdict;
+      }
+    }
+  } finally {
+    calls.abort();
+  }
+}
+
+function verdictOn(sentence: Sentence, isSupported: boolean, followsKept: boolean): Verdict {
+  const text = followsKept ? sentence.text : standAlone(sentence.text);
+  if (!isSupported || !text) return { dropped: "meaning" };
+  return { kept: { text, citations: sentence.citations } };
 }

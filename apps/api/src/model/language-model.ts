@@ -21,4 +21,12 @@ export interface LanguageModel {
   prose(prompt: Prompt, signal: AbortSignal): AsyncIterable<ProsePart>;
 }
 
-export class ModelError extends Error {}
+export class ModelError extends Error {
+  /** `code` is logged, so it is a fixed word and never the server's own text. */
+  constructor(
+    readonly code = "unavailable",
+    options?: ErrorOptions,
+  ) {
+    super(code, options);
+  }
+}

@@ -1,1 +1,7 @@
-export const draftSettings = {};
+import { countSetting } from "../../lib/setting-types";
+
+export const draftSettings = {
+  /** What all titles and abstracts together may take of the drafting prompt. */
+  DRAFT_SOURCE_TOKENS: countSetting.min(600).default(1500),
+  DRAFT_ANSWER_TOKENS: countSetting.default(600),
+};

@@ -1,0 +1,14 @@
+const MAX_TITLE_LENGTH = 300;
+
+/** Outside text on one line, where it can pose as no source, marker or turn of the chat. */
+export function asData(text: string): string {
+  return text
+    .replace(/<\|[^<>]{0,40}\|>|<\/?[a-z_]{1,20}>|\[\/?INST\]/gi, " ")
+    .replace(/\[(\d[\d ,–-]{0,20})\]/g, "($1)")
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+export function titleAsData(title: string): string {
+  return asData(title.slice(0, MAX_TITLE_LENGTH));
+}

@@ -1,0 +1,56 @@
+export type Section = "background" | "methods" | "results" | "conclusions" | "notes" | "unlabelled";
+
+/** One whole sentence of an abstract: `text` is `abstract.slice(start, end)`. */
+export interface Passage {
+  text: string;
+  start: number;
+  end: number;
+  section: Section;
+}
+
+const SECTIONS: [RegExp, Section][] = [
+  [/REGIST|FUNDING|SUPPLEMENTARY|COPYRIGHT|KEY ?WORDS|DISCLOSURE|INTEREST|SPONSOR/, "notes"],
+  [/CONCLUSI|INTERPRETATION|IMPLICATION|RECOMMENDATION|DISCUSSION|ANSWER/, "conclusions"],
+  [/RESULT|FINDING|SYNTHESIS|OBSERVATIONS/, "results"],
+  [
+    /METHOD|DESIGN|SETTING|PARTICIPANT|PATIENT|SUBJECT|POPULATION|INTERVENTION|MEASURE|OUTCOME|DATA|SEARCH|SELECTION|CRITERIA/,
+    "methods",
+  ],
+  [
+    /BACKGROUND|INTRODUCTION|CONTEXT|IMPORTANCE|RATIONALE|OBJECTIVE|AIM|PURPOSE|GOAL|HYPOTHES|QUESTION/,
+    "background",
+  ],
+];
+const LABEL = /^\p{Lu}[\p{Lu} ,&/'’()-]{2,60}: /u;
+const BREAK = /\n\s*|(?<=[.?!]["”')\]]?)\s+(?=[\p{Lu}\d(["“]|\p{Ll}{1,2}-?\p{Lu}|\p{sc=Greek})/gu;
+const ABBREVIATION =
+  /\b(?:vs?|[Vv]s|e\.g|i\.e|cf|ca|approx|Drs?|St|[Nn]o|Fig|Inc|Ltd|Co|U\.S|U\.K|S\.[DE]|C\.I)\.$/;
+const ABBREVIATION_BEFORE_FIGURE = /(?:\bal|\betc|\bresp|\bspp|\bm(?:ax|in)|\.\p{L})\.\s+[\d([]$/u;
+
+function sentenceSpans(abstract: string): [start: number, end: number][] {
+  const spans: [number, number][] = [];
+  let start = abstract.length - abstract.trimStart().length;
+  for (const { index, 0: gap } of abstract.matchAll(BREAK)) {
+    const before = abstract.slice(Math.max(0, index - 10), index);
+    const around = before + gap + abstract.charAt(index + gap.length);
+    const goesOn = ABBREVIATION.test(before) || ABBREVIATION_BEFORE_FIGURE.test(around);
+    if (goesOn && !gap.includes("\n")) continue;
+    spans.push([start, index]);
+    start = index + gap.length;
+  }
+  spans.push([start, abstract.trimEnd().length]);
+  return spans;
+}
+
+export function splitPassages(abstract: string): Passage[] {
+  let section: Section = "unlabelled";
+  return sentenceSpans(abstract).flatMap(([from, end]) => {
+    const label = LABEL.exec(abstract.slice(from, end))?.[0] ?? "";
+    const named = SECTIONS.find(([pattern]) => pattern.test(label))?.[1];
+    // Inside a line, unknown capitals before a colon are rather an acronym.
+    const isLabel = label && (named || from === 0 || abstract[from - 1] === "\n");
+    if (isLabel) section = named ?? "unlabelled";
+    const start = isLabel ? from + label.length : from;
+    return start < end ? [{ text: abstract.slice(start, end), start, end, section }] : [];
+  });
+}

@@ -1,10 +1,19 @@
 import ambiguous from "./data/ambiguous.json";
+import anatomy from "./data/anatomy.json";
+import biology from "./data/biology.json";
 import conditions from "./data/conditions.json";
 import drugs from "./data/drugs.json";
+import examinations from "./data/examinations.json";
+import foods from "./data/foods.json";
+import infections from "./data/infections.json";
 import outcomes from "./data/outcomes.json";
+import peru from "./data/peru.json";
 import populations from "./data/populations.json";
+import procedures from "./data/procedures.json";
+import qualifiers from "./data/qualifiers.json";
 import stopWords from "./data/stop-words.json";
 import studyWords from "./data/study-words.json";
+import symptoms from "./data/symptoms.json";
 import { wordsOf } from "./stems";
 
 export interface Meaning {
@@ -16,10 +25,19 @@ export interface Meaning {
 /** Each file maps `spanish|variants` to `english|synonyms`. */
 const SUBJECTS: [Record<string, string>, number][] = [
   [drugs, 1],
+  [peru, 0.9],
+  [infections, 0.9],
   [conditions, 0.9],
+  [procedures, 0.9],
+  [examinations, 0.8],
+  [symptoms, 0.7],
+  [biology, 0.6],
+  [foods, 0.55],
   [populations, 0.5],
   [outcomes, 0.5],
-  [studyWords, 0.2],
+  [anatomy, 0.45],
+  [qualifiers, 0.3],
+  [studyWords, 0.1],
 ];
 
 const STOP_WORDS = new Set(stopWords.flatMap(wordsOf));

@@ -186,15 +186,27 @@ CREATE TABLE "thesis_collections" (
 	"user_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"style" text NOT NULL,
+	"reference_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
 	"revision" integer NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "thesis_references" (
-	"id" uuid PRIMARY KEY NOT NULL,
+CREATE TABLE "thesis_operations" (
+	"user_id" uuid NOT NULL,
 	"collection_id" uuid NOT NULL,
-	"position" integer NOT NULL,
-	"paper" jsonb NOT NULL
+	"id" uuid NOT NULL,
+	"refusal" text,
+	CONSTRAINT "thesis_operations_user_id_collection_id_id_pk" PRIMARY KEY("user_id","collection_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "thesis_references" (
+	"id" uuid NOT NULL,
+	"collection_id" uuid NOT NULL,
+	"paper" jsonb NOT NULL,
+	"watch_key" text GENERATED ALWAYS AS (left(coalesce('pmid:' || (paper->>'pmid'), 'pmcid:' || (paper->>'pmcid'), 'doi:' || lower(paper->>'doi')), 300)) STORED,
+	"revision" integer NOT NULL,
+	CONSTRAINT "thesis_references_collection_id_id_pk" PRIMARY KEY("collection_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -214,6 +226,7 @@ ALTER TABLE "referrals" ADD CONSTRAINT "referrals_inviter_id_users_id_fk" FOREIG
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_links" ADD CONSTRAINT "answer_links_query_id_queries_id_fk" FOREIGN KEY ("query_id") REFERENCES "public"."queries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thesis_collections" ADD CONSTRAINT "thesis_collections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thesis_operations" ADD CONSTRAINT "thesis_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thesis_references" ADD CONSTRAINT "thesis_references_collection_id_thesis_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."thesis_collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "code_events_address_hash_index" ON "code_events" USING btree ("address_hash");--> statement-breakpoint
 CREATE INDEX "devices_device_hash_index" ON "devices" USING btree ("device_hash");--> statement-breakpoint
@@ -233,4 +246,5 @@ CREATE INDEX "charges_user_id_created_at_index" ON "charges" USING btree ("user_
 CREATE INDEX "referrals_inviter_id_status_index" ON "referrals" USING btree ("inviter_id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "no_mutual_invites" ON "referrals" USING btree (least(inviter_id, invitee_id),greatest(inviter_id, invitee_id)) WHERE invitee_id is not null;--> statement-breakpoint
 CREATE INDEX "thesis_collections_user_id_revision_index" ON "thesis_collections" USING btree ("user_id","revision");--> statement-breakpoint
-CREATE INDEX "thesis_references_collection_id_index" ON "thesis_references" USING btree ("collection_id");
+CREATE INDEX "thesis_references_collection_id_revision_index" ON "thesis_references" USING btree ("collection_id","revision");--> statement-breakpoint
+CREATE INDEX "thesis_references_watch_key_index" ON "thesis_references" USING btree ("watch_key");

@@ -1,7 +1,17 @@
-import { CITATION_STYLES, type Paper } from "@sustento/shared";
-import { index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { CITATION_STYLES, THESIS_REFUSALS, type Paper } from "@sustento/shared";
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { users } from "./accounts";
 import { instant } from "./columns";
+import { watchKey } from "./literature";
 
 export const thesisCollections = pgTable(
   "thesis_collections",
@@ -12,6 +22,10 @@ export const thesisCollections = pgTable(
       .references(() => users.id, { onDelete: "cascade" }),
     name: text().notNull(),
     style: text({ enum: CITATION_STYLES }).notNull(),
+    /** The manual order. Kept here, a move writes one row instead of hundreds. */
+    referenceIds: uuid().array().notNull().default([]),
+    /** An emptied row stays, to tell other phones and to absorb their late edits. */
+    deleted: boolean().notNull().default(false),
     revision: integer().notNull(),
     createdAt: instant().notNull().defaultNow(),
   },
@@ -21,13 +35,32 @@ export const thesisCollections = pgTable(
 export const thesisReferences = pgTable(
   "thesis_references",
   {
-    id: uuid().primaryKey(),
+    id: uuid().notNull(),
     collectionId: uuid()
       .notNull()
       .references(() => thesisCollections.id, { onDelete: "cascade" }),
-    position: integer().notNull(),
     /** Its own copy, so that it outlives the query it came from. */
     paper: jsonb().$type<Paper>().notNull(),
+    watchKey: watchKey(),
+    revision: integer().notNull(),
   },
-  (table) => [index().on(table.collectionId)],
+  (table) => [
+    primaryKey({ columns: [table.collectionId, table.id] }),
+    index().on(table.collectionId, table.revision),
+    index().on(table.watchKey),
+  ],
+);
+
+/** Every operation already decided, so that one sent again changes nothing and gets the same reply. */
+export const thesisOperations = pgTable(
+  "thesis_operations",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    collectionId: uuid().notNull(),
+    id: uuid().notNull(),
+    refusal: text({ enum: THESIS_REFUSALS }),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.collectionId, table.id] })],
 );

@@ -1,7 +1,7 @@
 import { apaAuthors, apaEditors } from "./apa-names";
 import { doiLink, onlineAddress } from "./doi";
 import { journalName, titleCase } from "./journal-name";
-import { fullPages, isElectronicLocator } from "./pages";
+import { articleNumber, fullPages, isElectronicLocator } from "./pages";
 import {
   bookTitle,
   oneLine,
@@ -35,7 +35,7 @@ function dashedPages(record: ReferenceRecord): string {
 
 function pagesOrArticle(record: ReferenceRecord): string {
   const pages = dashedPages(record);
-  const number = oneLine(record.articleNumber);
+  const number = articleNumber(record);
   if (number && (!pages || oneLine(record.pages) === number)) return `Article ${number}`;
   return isElectronicLocator(pages) ? `Article ${pages}` : pages;
 }

@@ -1,2 +1,3 @@
 export * from "./bibliography";
+export * from "./exports";
 export { referenceRecord, type ReferenceRecord } from "./record";

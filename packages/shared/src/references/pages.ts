@@ -1,9 +1,10 @@
-import { oneLine, type Field } from "./record";
+import { oneLine, type Field, type ReferenceRecord } from "./record";
 
 /** One page or range of a list such as `12-9, 31; discussion 32-3`. */
 const STRETCH = /[^ ,;]+/g;
 const RANGE = /^([a-z]*)(\d+)([a-z]*)-(?:\1)?(\d+)(\3)?(\.e\d+(?:-e?\d+)?)?$/i;
 const ELECTRONIC_LOCATOR = /^(?!(s|[ivx]+)\d)(e[a-z]*\d+|[a-z]{2,}\d{3,}|[a-z]\d{4,})$/i;
+const PUBLISHER_ITEM_ID = /^S\d{4}-?\d{3}[\dX]\(?\d\d\)?\d{5}-?[\dX]$/;
 
 interface Range {
   prefix: string;
@@ -50,4 +51,9 @@ export function shortPages(pages: Field): string {
 /** `e0000032` or `CD001234`, but not a supplement's page such as `S93` or `ii12`. */
 export function isElectronicLocator(pages: string): boolean {
   return ELECTRONIC_LOCATOR.test(pages);
+}
+
+/** Ahead of print, PubMed puts the publisher's own id here, which locates nothing for a reader. */
+export function articleNumber(record: ReferenceRecord): string {
+  return oneLine(record.articleNumber).replace(PUBLISHER_ITEM_ID, "");
 }

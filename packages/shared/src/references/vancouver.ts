@@ -2,7 +2,7 @@ import type { Author } from "../contracts/paper";
 import { authorName } from "../papers";
 import { onlineAddress } from "./doi";
 import { journalName } from "./journal-name";
-import { shortPages } from "./pages";
+import { articleNumber, shortPages } from "./pages";
 import { bookTitle, oneLine, recordKind, type RecordKind, type ReferenceRecord } from "./record";
 import { joined, sentences, type Part, type Span } from "./spans";
 
@@ -35,7 +35,7 @@ function abbreviation(record: ReferenceRecord): string {
 function placeInJournal(record: ReferenceRecord): Part {
   const issue = oneLine(record.issue);
   const number = oneLine(record.volume) + (issue && `(${issue})`);
-  const pages = shortPages(record.pages) || oneLine(record.articleNumber);
+  const pages = shortPages(record.pages) || articleNumber(record);
   return joined(":", joined(";", yearOf(record), number), pages);
 }
 

@@ -1,5 +1,3 @@
-export const COLLECTION_NAME_MAX = 80;
-
-export interface ThesisOperation {
-  id: string;
-}
+export * from "./apply-operation";
+export * from "./batches";
+export * from "./repeats";

@@ -1,0 +1,111 @@
+import lists from "./name-words.json";
+import type { Span } from "./span";
+
+const setOf = (lines: string[]): Set<string> => new Set(lines.join(" ").split(" "));
+const NAMES = setOf(lists.names);
+/** Rosa, Dolores, Flores: names only where the writing says so. */
+const NAMES_AND_WORDS = setOf(lists.namesAndWords);
+const ORDINARY = setOf(lists.ordinary);
+
+const SURNAME_SHAPE =
+  /^(?:hua|cc|ll?anq|quisp|choque|puma|jh)[a-z]{3}|[a-z]{3}(?:[gq]u|nd|[lnrv])ez$/;
+const MEDICAL_SHAPE =
+  /..(?:[ai]d[oa]s?|ic[oa]s?|ntes?|ndo|os[oa]|iv[oa]|ari[oa]|dora?|[cs]ion|itis|osis|emia|patia|pata|oma|dad|mente|madurez)$/;
+
+const TITLE =
+  /\b(?:sra?|srta|dra?|lic|don|dona|se llama|me llamo|de nombre|(?:mi|su) nombre es|apellid[oa]s?|nombres? ?:|iniciales)[ .:]{0,3}$/;
+const PERSON =
+  /\b(?:paciente|pa?cte|pte|px|pac|usuari[oa]|senor(?:a|ita)?|nin[oa]|bebe|menor|lactante|rn|gestante|puerpera|varon|mujer|joven|hij(?:it)?[oa]|mama|papa|madre|padre|espos[oa]|abuel(?:it)?[oa]|herman[oa]|ti[oa]|prim[oa]|sobrin[oa]|niet[oa]|suegr[oa]|amig[oa]|vecin[oa]|soy|caso de|atendi a)(?: llamad[oa])?[ .:,("“]{1,3}$/;
+const CASE_DETAIL =
+  /^[ ,()]{0,3}(?:(?:de |tiene )?\d{1,3} ?(?:anos|a\b|meses)|(?:con )?(?:dni|hc|cama)\b)/;
+const EPONYM_BEFORE =
+  /\b(?:(?:sindrome|sd|enfermedad|mal|signo|escala|criterios?|maniobra|prueba|test|score|puntaje|indice|clasificacion|tecnica|metodo|formula|regla|triada|fractura|linfoma|sarcoma|tumor|virus|estudio|ensayo|hospital|clinica|universidad|instituto)(?: de)?|san|santa|villa) $/;
+const EPONYM_AFTER = /^ (?:et al|y col|score|modificad)/;
+const JOINT = /^(?:[ -]| {2}| (?:de|del|de la|de los|[a-z]\.) )$/;
+const CONTEXT = 32;
+const LONGEST_NAME = 5;
+
+interface Word extends Span {
+  isName: boolean;
+  isNameOrWord: boolean;
+  isCapitalised: boolean;
+}
+
+/** Runs of neighbouring words, any of which could be part of a name. */
+function candidateRuns(text: string, folded: string): Word[][] {
+  const runs: Word[][] = [];
+  let previousEnd = 0;
+  for (const { 0: word, index: start } of folded.matchAll(/[a-z0-9]+/g)) {
+    const isListed = NAMES.has(word) || NAMES_AND_WORDS.has(word);
+    const end = start + word.length;
+    const isCapitalised = /^[A-ZÀ-Þ][a-zß-ÿ]+$/.test(text.slice(start, end));
+    const isTerm = !isListed && !isCapitalised && MEDICAL_SHAPE.test(word.slice(-12));
+    if (ORDINARY.has(word) || isTerm || word.length < 3 || /\d/.test(word)) continue;
+    if (runs.length === 0 || !JOINT.test(folded.slice(previousEnd, start))) runs.push([]);
+    const isName = NAMES.has(word) || SURNAME_SHAPE.test(word);
+    runs.at(-1)?.push({ start, end, isName, isNameOrWord: isName || isListed, isCapitalised });
+    previousEnd = end;
+  }
+  return runs;
+}
+
+function spanOf(words: Word[]): Span {
+  return { start: words[0]?.start ?? 0, end: words.at(-1)?.end ?? 0 };
+}
+
+function surroundings(words: Word[], folded: string): { before: string; after: string } {
+  const { start, end } = spanOf(words);
+  return {
+    before: folded.slice(Math.max(0, start - CONTEXT), start),
+    after: folded.slice(end, end + CONTEXT),
+  };
+}
+
+/** "paciente yurico pumacayo, 45 años": its place makes it a name, however it is written. */
+function sitsWhereANameGoes(run: Word[], folded: string): boolean {
+  const { before, after } = surroundings(run, folded);
+  if (run.length > LONGEST_NAME) return false;
+  if (/llam[oa]|nombre|apellid/.test(TITLE.exec(before)?.[0] ?? "")) return true;
+  const isIntroduced = TITLE.test(before) || PERSON.test(before);
+  const [first] = run;
+  if (!first || !CASE_DETAIL.test(after) || EPONYM_BEFORE.test(before)) return false;
+  return first.isName || (isIntroduced && (run.length > 1 || first.isNameOrWord));
+}
+
+function readsAsAName(words: Word[], folded: string): boolean {
+  const { before, after } = surroundings(words, folded);
+  const known = words.filter((word) => word.isNameOrWord);
+  const isFullName = known.length > 1 && known.some((word) => word.isName);
+  if (EPONYM_AFTER.test(after) || (EPONYM_BEFORE.test(before) && !isFullName)) return false;
+  if (known.some((word) => word.isName) || TITLE.test(before)) return true;
+  if (!words.every((word) => word.isCapitalised)) return known.length > 1 && PERSON.test(before);
+
+  const { start, end } = spanOf(words);
+  if (known.length === 0 && MEDICAL_SHAPE.test(folded.slice(start, end))) return false;
+  return (
+    PERSON.test(before) ||
+    known.length > 1 ||
+    (known.length + words.length > 1 && CASE_DETAIL.test(after))
+  );
+}
+
+/** The stretches of a run that are capitalised or known as names. */
+function namelikeParts(run: Word[]): Word[][] {
+  const parts: Word[][] = [[]];
+  for (const word of run) {
+    if (word.isCapitalised || word.isNameOrWord) parts.at(-1)?.push(word);
+    else parts.push([]);
+  }
+  return parts.filter((part) => part.length > 0);
+}
+
+/** People's names, told from eponyms by common Peruvian names and by how case notes are written. */
+export function findNames(text: string, folded: string): Span[] {
+  return candidateRuns(text, folded)
+    .flatMap((run) =>
+      sitsWhereANameGoes(run, folded)
+        ? [run]
+        : namelikeParts(run).filter((part) => readsAsAName(part, folded)),
+    )
+    .map(spanOf);
+}

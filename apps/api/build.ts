@@ -3,7 +3,7 @@ import manifest from "./package.json";
 
 // Our workspaces export TypeScript, so they are bundled; npm's packages load from node_modules.
 await build({
-  entryPoints: ["src/index.ts", "src/migrate.ts"],
+  entryPoints: ["src/index.ts", "src/worker.ts", "src/migrate.ts"],
   outdir: "dist",
   bundle: true,
   platform: "node",

@@ -1,7 +1,10 @@
-import { cors } from "hono/cors";
+import { compress } from "hono/compress";
 import { notFound } from "./lib/api-error";
 import { createRouter, type Router } from "./lib/router";
+import { bodyLimits } from "./middleware/body-limits";
 import { replyWithError } from "./middleware/errors";
+import { anyOrigin, noStoreByDefault, securityHeaders } from "./middleware/headers";
+import { requestScope } from "./middleware/request-scope";
 import { accountRoutes } from "./routes/account";
 import { authRoutes } from "./routes/auth";
 import { billingRoutes } from "./routes/billing";
@@ -28,13 +31,8 @@ const ROUTES = [
 
 export function createApp(services: Services): Router {
   const app = createRouter();
-  app.use(async (context, next) => {
-    context.set("services", services);
-    context.set("clientAddress", "unknown");
-    await next();
-  });
-  // Tokens travel in a header, never in a cookie, so another site's page can do nothing with ours.
-  app.use(cors({ exposeHeaders: ["Retry-After"], maxAge: 7200 }));
+  app.use(requestScope(services), anyOrigin, securityHeaders, noStoreByDefault);
+  app.use(compress(), bodyLimits);
   for (const routes of ROUTES) app.route("/", routes);
   app.openAPIRegistry.registerComponent("securitySchemes", BEARER_SCHEME, {
     type: "http",

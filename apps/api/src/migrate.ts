@@ -1,4 +1,7 @@
 import { migrateDatabase } from "@sustento/db";
-import { z } from "zod";
+import { refuseToStart } from "./lib/refuse-to-start";
 
-await migrateDatabase(z.string("Set DATABASE_URL.").parse(process.env.DATABASE_URL));
+const FAILED = "The database was not migrated.";
+
+const url = process.env.DATABASE_URL || refuseToStart("Set DATABASE_URL.", FAILED);
+await migrateDatabase(url).catch((error: unknown) => refuseToStart(error, FAILED));

@@ -9,11 +9,18 @@ import { modelSettings } from "./model/settings";
 import { pageSettings } from "./pages/settings";
 import { querySettings } from "./queries/settings";
 
+const portSetting = z.coerce.number().int().min(0).max(65535);
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: countSetting.default(10),
   PUBLIC_URL: baseUrlSetting,
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: portSetting.default(3000),
+  HOST: z.string().optional(),
+  TRUSTED_PROXY_HOPS: z.coerce.number().int().nonnegative().default(0),
+  METRICS_PORT: portSetting.optional(),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  RUN_JOBS: z.stringbool().default(true),
   APP_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),

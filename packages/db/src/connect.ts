@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type pg from "pg";
+import { DatabaseUnreachable } from "./outage";
 import { createPool, type PoolOptions } from "./pool";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -13,7 +14,9 @@ export function connectDatabase(options: PoolOptions): Database {
   // Left to itself, Drizzle never gives a connection back when BEGIN fails on it, so each outage
   // would shrink the pool for good.
   db.transaction = async (work, config) => {
-    const client = await pool.connect();
+    const client = await pool.connect().catch((cause: unknown) => {
+      throw new DatabaseUnreachable(cause);
+    });
     try {
       return await drizzle({ client, casing: "snake_case" }).transaction(work, config);
     } finally {

@@ -1,4 +1,5 @@
 export * from "./connect";
 export * from "./migrate";
+export * from "./outage";
 export * from "./pool";
 export * from "./schema";

@@ -1,4 +1,4 @@
-import { pino, type Logger } from "pino";
+import { pino, type DestinationStream, type Logger } from "pino";
 
 interface LoggedError {
   type: string;
@@ -23,6 +23,6 @@ function withoutMessage(error: unknown): LoggedError {
 }
 
 /** Log an error as `{ err }`, always with a fixed message of your own. */
-export function createLogger(level: string): Logger {
-  return pino({ level, serializers: { err: withoutMessage } });
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: withoutMessage } }, destination);
 }

@@ -7,6 +7,7 @@ export interface Metrics {
   outcomes: Counter<"outcome">;
   droppedSentences: Counter<"reason">;
   unavailableOrigins: Counter<"origin">;
+  runningAnswers: Gauge;
   openStreams: Gauge;
 }
 
@@ -44,6 +45,11 @@ export function createMetrics(): Metrics {
       name: "sustento_searches_without_origin_total",
       help: "Searches that went on without one of the two databases.",
       labelNames: ["origin"],
+      registers,
+    }),
+    runningAnswers: new Gauge({
+      name: "sustento_running_answers",
+      help: "Answers that this process is working on.",
       registers,
     }),
     openStreams: new Gauge({

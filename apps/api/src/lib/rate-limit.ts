@@ -1,3 +1,4 @@
+import { DatabaseUnreachable } from "@sustento/db";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { t } from "../i18n";
 import type { Foundation } from "../services";
@@ -36,6 +37,6 @@ export async function spend(
   await limiter.consume(keyedHash(settings, "rate", subject)).catch((reason: unknown) => {
     throw reason instanceof RateLimiterRes
       ? rateLimited(Math.ceil(reason.msBeforeNext / 1000))
-      : reason;
+      : new DatabaseUnreachable(reason);
   });
 }

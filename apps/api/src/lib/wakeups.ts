@@ -1,11 +1,13 @@
 import { EventEmitter, once } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
 import { createPool } from "@sustento/db";
 import { sql, type SQL } from "drizzle-orm";
 import type { Logger } from "pino";
+import { repeat } from "./repeat";
 
 const CHANNEL = "sustento_wakeups";
 const RECONNECT_MS = 1000;
+/** A connection that only listens would never notice that its link has gone silent. */
+const PING_MS = 15_000;
 
 export interface Watch {
   /**
@@ -64,6 +66,7 @@ export function createWakeups(url: string, logger: Logger): Wakeups {
 
   async function listenUntilBroken(): Promise<void> {
     const client = await pool.connect();
+    const ping = setInterval(() => void client.query("select").catch(onConnectionError), PING_MS);
     try {
       client.on("notification", ({ payload = "" }) => topics.emit(payload));
       await client.query(`listen ${CHANNEL}`);
@@ -71,20 +74,18 @@ export function createWakeups(url: string, logger: Logger): Wakeups {
       for (const topic of topics.eventNames()) topics.emit(topic);
       await once(client, "error", { signal });
     } finally {
+      clearInterval(ping);
       client.release(true);
-    }
-  }
-
-  async function keepListening(): Promise<void> {
-    while (!signal.aborted) {
-      await listenUntilBroken().catch(onConnectionError);
-      await sleep(RECONNECT_MS, undefined, { signal }).catch(() => undefined);
     }
   }
 
   return {
     watch(topic, until) {
-      listening ??= keepListening();
+      listening ??= repeat(listenUntilBroken, {
+        pauseMs: RECONNECT_MS,
+        until: signal,
+        onError: onConnectionError,
+      });
       return watchTopic(topics, topic, until);
     },
     async close() {

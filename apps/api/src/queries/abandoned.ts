@@ -1,19 +1,21 @@
 import { queries } from "@sustento/db";
 import { and, eq, or, sql, type SQL } from "drizzle-orm";
+import { repeat } from "../lib/repeat";
 import type { Runtime } from "../services";
 import { running } from "./running";
 import { settleQuery } from "./settle";
 
+const SWEEP_MS = 1000;
 const STALE_AFTER = sql`interval '10 seconds'`;
 
 // A query has no heartbeat of its own until a worker starts it, so until then its job speaks for it.
 const workerIsGone = sql<boolean>`(
   ${queries.heartbeatAt} < now() - ${STALE_AFTER}
-  and not exists (
+  and (${queries.startedAt} is not null or not exists (
     select from graphile_worker.jobs job
     where job.key = ${queries}.id::text
       and (job.attempts = 0 or job.locked_at > now() - ${STALE_AFTER})
-  )
+  ))
 )`;
 
 async function release(runtime: Runtime, scope?: SQL): Promise<boolean> {
@@ -37,6 +39,11 @@ export function releaseAbandonedQuery(runtime: Runtime, userId: string): Promise
   return release(runtime, eq(queries.userId, userId));
 }
 
-export async function releaseAllAbandoned(runtime: Runtime): Promise<void> {
-  await release(runtime);
+/** Does the same for every user, whether or not anyone is looking. */
+export function sweepAbandonedQueries(runtime: Runtime, until: AbortSignal): Promise<void> {
+  return repeat(() => release(runtime), {
+    pauseMs: SWEEP_MS,
+    until,
+    onError: (err) => runtime.logger.warn({ err }, "sweep failed"),
+  });
 }

@@ -19,6 +19,7 @@ export const answerJob: Job = {
     const query = await startQuery(services.db, payloadSchema.parse(payload).queryId);
     if (!query) return;
     const lease = holdLease(services, query.id);
+    services.metrics.runningAnswers.inc();
     try {
       await settleQuery(services, query, await answer(services, query, lease));
     } catch (error) {
@@ -28,6 +29,7 @@ export const answerJob: Job = {
       const failure = err instanceof AnswerFailure ? err.code : "interrupted";
       await settleQuery(services, query, { status: "failed", failure });
     } finally {
+      services.metrics.runningAnswers.dec();
       lease.end();
     }
   },

@@ -7,15 +7,15 @@ import { loadQueries, toQuery } from "./load";
 import { progressTopic } from "./running";
 
 /** Only a net under lost wake-ups. */
-const POLL_MS = 5000;
+const POLL_MS = 3500;
 
-/** Yields each batch of new events until the query ends, is deleted, or the signal aborts. */
+/** Yields each new event until the query ends, is deleted, or the signal aborts. */
 export async function* followQuery(
   { db, wakeups }: Runtime,
   opened: Query,
   lastEventId: number,
   signal: AbortSignal,
-): AsyncGenerator<NumberedEvent[]> {
+): AsyncGenerator<NumberedEvent> {
   const progress = wakeups.watch(progressTopic(opened.id), signal);
   const thisQuery = eq(queries.id, opened.id);
   let { sources } = opened;
@@ -31,7 +31,7 @@ export async function* followQuery(
     }
     const events = eventsAfter(lastId, toQuery(row, sources, null), row.withdrawnSentences);
     lastId = events.at(-1)?.id ?? lastId;
-    if (events.length > 0) yield events;
+    yield* events;
     if (!isRunning(row.status)) return;
   } while (await progress.next(POLL_MS));
 }

@@ -2,6 +2,7 @@ import type { Endpoint, ParsedInputOf, ReplyOf } from "@sustento/shared";
 import type { Context } from "hono";
 import { findSignIn, type SignIn } from "../../accounts/sessions";
 import { unauthorized } from "../../lib/api-error";
+import { jsonReply } from "../../lib/json-reply";
 import type { RequestScope, Router } from "../../lib/router";
 import type { Services } from "../../services";
 import { describeEndpoint } from "./describe-endpoint";
@@ -36,6 +37,6 @@ export function handle<E extends Endpoint>(
     // Parsing drops any field that the contract does not name.
     return reply === undefined
       ? context.body(null, 204)
-      : context.json(endpoint.reply.parse(reply));
+      : jsonReply(context, endpoint.reply.parse(reply));
   });
 }

@@ -5,6 +5,8 @@ import { t } from "../../i18n";
 import { ApiError, notFound } from "../../lib/api-error";
 
 const UNSTORABLE = /[\0\p{Cs}]/u;
+const MAX_NESTING = 12;
+const anyObject = z.looseObject({});
 
 function invalid(message: string): ApiError {
   return new ApiError(400, "invalid_request", message);
@@ -17,13 +19,20 @@ function refuseUnstorable(_key: string, value: unknown): unknown {
   return value;
 }
 
+function nestsWithin(levels: number, value: unknown): boolean {
+  if (typeof value !== "object" || value === null) return true;
+  return levels > 0 && Object.values(value).every((inner) => nestsWithin(levels - 1, inner));
+}
+
 async function readBody(request: HonoRequest): Promise<object> {
-  const text = await request.text();
-  try {
-    return z.looseObject({}).parse(JSON.parse(text || "{}"));
-  } catch {
-    throw invalid(t("common:errors.invalid_json"));
-  }
+  const body = await request
+    .text()
+    .then((text) => anyObject.parse(JSON.parse(text || "{}")))
+    .catch(() => {
+      throw invalid(t("common:errors.invalid_json"));
+    });
+  if (!nestsWithin(MAX_NESTING, body)) throw invalid(t("common:errors.too_nested"));
+  return body;
 }
 
 function hasText(key: string): key is keyof typeof validationTexts {

@@ -1,0 +1,4 @@
+import { runProcess } from "./run-process";
+import { startWorker } from "./server";
+
+await runProcess(startWorker);

@@ -1,10 +1,12 @@
 import { foldText } from "@sustento/shared";
 
 const WORD = /[\p{L}\p{N}]+(?:[-.'][\p{L}\p{N}]+)*/gu;
+const OPERATORS = new Set(["and", "or", "not"]);
 
-/** Lower-case words only, so that nothing in a term reads as a tag, a wildcard or a bracket. */
+/** Lower-case words only, so that nothing in a term reads as an operator, a tag or a wildcard. */
 export function plainWords(term: string): string[] {
-  return foldText(term).replaceAll("’", "'").match(WORD) ?? [];
+  const words = foldText(term).replaceAll("’", "'").match(WORD) ?? [];
+  return words.filter((word) => !OPERATORS.has(word));
 }
 
 /** Rewrites each synonym as its words, leaving out repeats and whatever ends up empty. */

@@ -6,9 +6,19 @@ import { anyOf } from "../search-terms";
 
 const MAX_QUERY_LENGTH = 1500;
 
+function phrase(words: string): string {
+  return `"${words}"`;
+}
+
+/** Words match in any order, but a very short one stays with its neighbour: "hepatitis b". */
+function allWords(term: string): string {
+  const parts = term.split(/(?<=.{3}) (?=\S{3})/);
+  return parts.length > 1 ? `(${parts.map(phrase).join(" AND ")})` : phrase(term);
+}
+
 // Without a field, a word anywhere in the full text would match.
-function inTitleOrAbstract(terms: string[]): string {
-  return `TITLE_ABS:${anyOf(terms.map((term) => `"${term}"`))}`;
+function inTitleOrAbstract(clauses: string[]): string {
+  return `TITLE_ABS:${anyOf(clauses)}`;
 }
 
 function studyClause(studyTypes: StudyType[]): string {
@@ -23,11 +33,11 @@ function studyClause(studyTypes: StudyType[]): string {
 export function searchQuery(concepts: string[][], filters: Filters, now: Date): string {
   const { lastYears, studyTypes, region, openAccess } = filters;
   const query = [
-    ...concepts.map(inTitleOrAbstract),
+    ...concepts.map((synonyms) => inTitleOrAbstract(synonyms.map(allWords))),
     "HAS_ABSTRACT:y",
     lastYears && `PUB_YEAR:[${now.getUTCFullYear() - lastYears} TO 3000]`,
     studyTypes?.length && studyClause(studyTypes),
-    region && inTitleOrAbstract(REGIONS[region].names),
+    region && inTitleOrAbstract(REGIONS[region].names.map(phrase)),
     openAccess && "(OPEN_ACCESS:y OR HAS_FREE_FULLTEXT:y)",
     "NOT SRC:PAT",
     ...UNCITABLE_TYPES.map((type) => `NOT PUB_TYPE:"${type}"`),

@@ -6,7 +6,7 @@ import { anyOf, plainWords } from "../search-terms";
 
 // Terms go unquoted so that PubMed expands them to MeSH, and there these words are commands.
 const COMMAND =
-  /^(?:and|or|not|pubstatus.*|has(?:structured|abstract|associated|comment|corrected|erratum|expression|original|partial|rep|retract|summary|update).*)$/;
+  /^(?:pubstatus.*|has(?:structured|abstract|associated|comment|corrected|erratum|expression|original|partial|rep|retract|summary|update).*)$/;
 
 export function pubMedWords(term: string): string[] {
   return plainWords(term).filter((word) => !COMMAND.test(word));

@@ -27,6 +27,9 @@ const ABBREVIATION =
   /\b(?:vs?|[Vv]s|e\.g|i\.e|cf|ca|approx|Drs?|St|[Nn]o|Fig|Inc|Ltd|Co|U\.S|U\.K|S\.[DE]|C\.I)\.$/;
 const ABBREVIATION_BEFORE_FIGURE = /(?:\bal|\betc|\bresp|\bspp|\bm(?:ax|in)|\.\p{L})\.\s+[\d([]$/u;
 
+/** The signs of a sentence that gives a result in figures. */
+export const EFFECT = /\d ?%|\b(CI|RR|OR|HR|MD|SMD)\b|\b[pP] ?[<=>]/;
+
 function sentenceSpans(abstract: string): [start: number, end: number][] {
   const spans: [number, number][] = [];
   let start = abstract.length - abstract.trimStart().length;
@@ -42,7 +45,7 @@ function sentenceSpans(abstract: string): [start: number, end: number][] {
   return spans;
 }
 
-export function splitPassages(abstract: string): Passage[] {
+function labelledPassages(abstract: string): Passage[] {
   let section: Section = "unlabelled";
   return sentenceSpans(abstract).flatMap(([from, end]) => {
     const label = LABEL.exec(abstract.slice(from, end))?.[0] ?? "";
@@ -53,4 +56,21 @@ export function splitPassages(abstract: string): Passage[] {
     const start = isLabel ? from + label.length : from;
     return start < end ? [{ text: abstract.slice(start, end), start, end, section }] : [];
   });
+}
+
+/** An abstract without labels still opens with its background and closes with its conclusion. */
+function sectionOf(passage: Passage, index: number, count: number): Section {
+  if (passage.section !== "unlabelled") return passage.section;
+  if (/©|^Copyright/.test(passage.text)) return "notes";
+  if (index === count - 1) return "conclusions";
+  if (EFFECT.test(passage.text) && index > 0) return "results";
+  if (index === count - 2 && count > 4) return "conclusions";
+  return index < count / 5 ? "background" : "unlabelled";
+}
+
+export function splitPassages(abstract: string): Passage[] {
+  return labelledPassages(abstract).map((passage, index, all) => ({
+    ...passage,
+    section: sectionOf(passage, index, all.length),
+  }));
 }

@@ -1,13 +1,13 @@
 import { foldText } from "@sustento/shared";
 import { estimateTokens } from "../../model/estimate-tokens";
-import { splitPassages, type Passage, type Section } from "../check/passages";
+import { acronymsOf, spellOut } from "../check/acronyms";
+import { EFFECT, splitPassages, type Passage, type Section } from "../check/passages";
 
 const WHO =
   /\b(patients|participants|subjects|adults|children|infants|neonates|women|men|people|persons|individuals|volunteers|trials|studies|RCTs)\b/i;
 const ENROLLED =
   /\b(randomi[sz]ed|randomly|enrolled|included|recruited|assigned|studied|total of)\b/i;
 const COUNT = /\d\d|\b\w+(ty|teen)\b(?<!ity|ety)|\bhundred\b/i;
-const EFFECT = /\d ?%|\b(CI|RR|OR|HR|MD|SMD)\b|\b[pP] ?[<=>]/;
 const HARM = /\b(adverse|side.effects?|toxicit|harms?\b|safe|tolera|complication|discontinu)/i;
 
 const WORTH: Record<Section, number> = {
@@ -26,25 +26,15 @@ interface Candidate extends Passage {
   worth: number;
 }
 
-/** An abstract without labels still opens with its background and closes with its conclusion. */
-function sectionOf(passage: Passage, index: number, count: number): Section {
-  if (passage.section !== "unlabelled") return passage.section;
-  if (/©|^Copyright/.test(passage.text)) return "notes";
-  if (index === count - 1) return "conclusions";
-  if (EFFECT.test(passage.text) && index > 0) return "results";
-  if (index === count - 2 && count > 4) return "conclusions";
-  return index < count / 5 ? "background" : "unlabelled";
-}
-
 function candidatesOf(abstract: string, source: number, concepts: string[][]): Candidate[] {
   const candidates = splitPassages(abstract)
-    .map((passage, index, all) => {
-      const section = sectionOf(passage, index, all.length);
+    .map((passage) => {
       const folded = foldText(passage.text);
       const named = concepts.filter((terms) => terms.some((term) => folded.includes(term)));
       const relevance = (4 * named.length) / Math.max(1, concepts.length);
-      const worth = WORTH[section] + relevance + (EFFECT.test(passage.text) ? 2 : 0) - source / 2;
-      return { ...passage, section, source, worth };
+      const worth =
+        WORTH[passage.section] + relevance + (EFFECT.test(passage.text) ? 2 : 0) - source / 2;
+      return { ...passage, source, worth };
     })
     .filter(({ section }) => section !== "notes")
     .sort((a, b) => b.worth - a.worth);
@@ -82,7 +72,8 @@ export function abridge(abstracts: string[], searchTerms: string[][], budget: nu
       return true;
     })
     .sort((a, b) => a.start - b.start);
-  return abstracts.map((_, source) =>
-    chosen.flatMap((each) => (each.source === source ? [each.text] : [])).join(" "),
-  );
+  return abstracts.map((abstract, source) => {
+    const kept = chosen.flatMap((each) => (each.source === source ? [each.text] : []));
+    return spellOut(kept.join(" "), acronymsOf(abstract));
+  });
 }

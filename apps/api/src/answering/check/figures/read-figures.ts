@@ -1,0 +1,158 @@
+import { foldText } from "@sustento/shared";
+import { anyOf } from "../word-list";
+import { withDigits, type Language } from "./number-words";
+import { frequenciesIn, measureAt, unitAt, type Frequency, type Measure } from "./units";
+
+export interface Value {
+  amount: number;
+  decimals: number;
+}
+
+export interface Figure extends Measure {
+  /** More than one when the writing is ambiguous: "12.450" is 12450 or 12.45. */
+  values: Value[];
+  bound: "about" | "above" | "below" | null;
+  /** `name` is the 19 of COVID-19, and `level` the 95 of a confidence interval. */
+  role: "quantity" | "name" | "level" | "p" | "frequency";
+  /** The text on either side, folded. */
+  before: string;
+  after: string;
+}
+
+const REWRITES: Record<Language, [RegExp, string][]> = {
+  es: [
+    [/\b(?:la )?mitad\b/g, "~50 %"],
+    [/\bel doble\b|\bduplic(?:o|a|aron|an)\b/g, "~2 veces"],
+    [/\bel triple\b|\btriplic(?:o|a|aron|an)\b/g, "~3 veces"],
+    [/\binterdiari[oa]s?|\bdias alternos/g, "cada 2 dias"],
+    [/\b(?:al|primer) (ano|mes) de\b/g, "1 $1 de"],
+    [/\b1 vez (?!al|a la|por|cada|diaria|semanal)/g, ""],
+  ],
+  en: [
+    [/\bhalf\b(?!-li)|\bhalved\b/g, "50 %"],
+    [/\b(?:b\.?i\.?d|b\.d|bd)\b/g, "2 times daily"],
+    [/\b(?:t\.?i\.?d|t\.?d\.?s)\b/g, "3 times daily"],
+    [/\b(?:q\.?i\.?d|qds)\b/g, "4 times daily"],
+    [/\b(?:q\.?d|o\.?d)\b/g, "daily"],
+    [/\bonce\b/g, "1 time"],
+    [/\btwice\b|\bdoubl(?:ed|ing)\b/g, "2 times"],
+    [/\bthrice\b|\btripled\b/g, "3 times"],
+    [/\bevery other (day|week)|\balternate[ -](day)s?/g, "every 2 $1$2"],
+    [/\b(\d+)[ -]hourly/g, "every $1 h"],
+    [/\b(?:first|for an?|after an?|within an?) (hour|day|week|month|year)/g, "1 $1"],
+    [/(?<=\d[ -]?)y\b/g, "years"],
+  ],
+};
+const FRACTION = /\b([123])[ -](?:(terci|third)|cuart|quarter)o?s?\b/g;
+const NUMBER = /(?<![\d.,])[1-9]\d{0,2}(?: \d{3})+(?!\d)|\d+(?:[.,]\d+)*|(?<![\w)])\.\d+/g;
+const SCALE = /^ (?:(mil|thousand)|(mill(?:on|ones|ion))|billion)\b/;
+const CONTEXT = 40;
+
+const BOUNDS = Object.entries({
+  above:
+    "mas_de(?:l)? mayor(?:es)?_(?:de|a|que) superior(?:es)?_al? al_menos super(?:o|a|aron) > ≥",
+  below: "menos_de(?:l)? menor(?:es)?_(?:de|a|que) inferior(?:es)?_al? < ≤",
+  about: "casi cerca_del? alrededor_del? aproximadamente aprox\\. un[oa]s en_torno_al? ~ ≈",
+}).map(([bound, words]) => ({
+  bound: bound as Figure["bound"],
+  pattern: new RegExp(`${anyOf(words)} ?(?:(?:un|el|los|las) )?~?$`),
+}));
+const NAMED = /(?:[a-z]{2}-?|\b[a-wyz]|\b(?:tipo|type|fase|phase|grado|grade|estadio|stage) )$/;
+const INTERVAL = /\b(?:ic|ci|confianza|confidence|credib)/;
+/** What may stand between figures that share the last one's unit, as in "5 vs 10 mg". */
+const SHARES_UNIT =
+  /^[ ,(-]*(?:a|to|y|and|o|or|vs\.?|versus|frente a|compared (?:with|to)|±|\+\/-)? ?-?$/;
+
+function valuesOf(written: string, language: Language): Value[] {
+  const grouped = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?=$|[.,]\d{1,2}$)/.exec(written);
+  const plain = grouped ? grouped[0].replace(/\D/g, "") + written.slice(grouped[0].length) : "";
+  const parts = written.split(/[., ]/);
+  const asIs = parts.length > 2 || written.includes(" ") ? written.split(/[, ]/) : [written];
+  const mayBeDecimal = parts.length === 2 && !written.endsWith("000");
+  const readings = {
+    es: mayBeDecimal && grouped?.[1] !== " " ? [plain, written] : [plain],
+    en: { ",": [plain], ".": mayBeDecimal ? [written] : [plain, written] }[grouped?.[1] ?? ""],
+  };
+  return (grouped ? (readings[language] ?? [plain, ...asIs]) : asIs).map((reading) => ({
+    amount: Number(reading.replace(",", ".")),
+    decimals: reading.split(/[.,]/)[1]?.length ?? 0,
+  }));
+}
+
+function roleOf(written: string, before: string, after: string): Figure["role"] {
+  const isLevel = INTERVAL.test(before.slice(-16)) || INTERVAL.test(after.slice(0, 14));
+  if (/^9[059]$/.test(written) && isLevel && /^ ?(%|per|:)/.test(after)) return "level";
+  if (
+    /\bp(?:[ -]values?| for \w+)?[ (]?(?:[=<>≤≥] ?|de |of |(?:less than|menor \w+) |or ){1,3}$/.test(
+      before,
+    )
+  )
+    return "p";
+  return NAMED.test(before) ? "name" : "quantity";
+}
+
+function frequencyFigure({ timesADay }: Frequency): Figure {
+  const values = [{ amount: timesADay, decimals: 3 }];
+  return {
+    values,
+    role: "frequency",
+    unit: null,
+    per: null,
+    timesADay,
+    bound: null,
+    before: "",
+    after: "",
+  };
+}
+
+function normalize(text: string, language: Language): string {
+  const folded = foldText(text)
+    .replace(/[‐-―−]/g, "-")
+    .replace(/(?<=\d)[·∙⋅•](?=\d)/g, ".");
+  const digits = withDigits(folded, language).replace(
+    FRACTION,
+    (_, parts: string, isThird) => `~${Math.round((100 * Number(parts)) / (isThird ? 3 : 4))} %`,
+  );
+  return REWRITES[language].reduce((all, [from, to]) => all.replace(from, to), digits);
+}
+
+/** Every number of a sentence, in order, with what it measures; then how often doses are given. */
+export function readFigures(sentence: string, language: Language): Figure[] {
+  const text = normalize(sentence, language);
+  const frequencies = frequenciesIn(text);
+  const numbers = [...text.matchAll(NUMBER)].filter(
+    ({ index }) => !frequencies.some(({ start, end }) => index >= start && index < end),
+  );
+
+  const figures: Figure[] = [];
+  let nextStart = text.length;
+  for (const { 0: written, index } of numbers.reverse()) {
+    const [scaleWord = "", thousand, million] =
+      SCALE.exec(text.slice(index + written.length)) ?? [];
+    const digits = scaleWord ? (thousand ? 3 : million ? 6 : 9) : 0;
+    const end = index + written.length + scaleWord.length;
+    const before = text.slice(Math.max(0, index - CONTEXT), index);
+    const after = text.slice(end, end + CONTEXT);
+    const role = roleOf(written, before, after);
+
+    const own = measureAt(after);
+    own.timesADay ??=
+      frequencies.find(({ start }) => start >= end && start < Math.min(nextStart, end + 25))
+        ?.timesADay ?? null;
+    own.unit ??=
+      unitAt(/\b(?:dia|day|semana|week|mes|month)s? $/.exec(before)?.[0] ?? "")?.unit ?? null;
+    const next = figures.at(-1);
+    const shares = !own.unit && next?.role === role && SHARES_UNIT.test(text.slice(end, nextStart));
+    const { unit, per, timesADay } = shares ? next : own;
+
+    const values = valuesOf(written, language).map(({ amount, decimals }) => ({
+      amount: amount * 10 ** digits,
+      decimals: decimals - digits,
+    }));
+    const bound = BOUNDS.find(({ pattern }) => pattern.test(before))?.bound ?? null;
+    figures.push({ values, bound, role, unit, per, timesADay, before, after });
+    nextStart = index;
+  }
+  const stated = frequencies.filter(({ isCounted }) => isCounted || language === "en");
+  return [...figures.reverse(), ...stated.map(frequencyFigure)];
+}

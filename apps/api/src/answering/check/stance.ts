@@ -1,0 +1,50 @@
+import { foldText } from "@sustento/shared";
+import type { Language } from "./figures/number-words";
+import { anyOf } from "./word-list";
+
+export type Stance = "none" | "down" | "up" | "better" | "worse";
+
+const words = (patterns: string): RegExp => new RegExp(`\\b${anyOf(patterns)}\\b`);
+
+const CUES: Record<Language, Record<Stance | "doubt", RegExp>> = {
+  es: {
+    doubt: words(
+      `inciert[oa] insuficiente inferioridad no_(?:fue|es|resulto)_inferior no_(?:esta_claro|se_sabe|solo) tendencia`,
+    ),
+    none: words(`(?:no|tampoco|ni)_(?:se_)?(?:hubo|hay|fue|fueron|es|son|tuvo|tiene|[a-z]+(?:aron|ieron|ujo|ujeron)|reduce|aument[oa]|mejor[oa]|disminuy[oe]|asoci[oa]|mostro|demostro|observo|hallo|encontro|difirio|cambio|modifico|altero|afecto|acorto|previno|alcanzo|logro|supero)
+      no_significativ[oa]s? sin_(?:diferencias?|cambios?|efecto|beneficio|significacion|aumentar|reducir|afectar)
+      similar(?:es)? comparables? parecid[oa]s? equivalentes? igual(?:es)? tan_[a-z]+_como ningun[oa]?`),
+    down: words(`redu(?:jo|jeron|cen?|ccion|cciones) disminu(?:yo|yeron|yen?|cion) bajaron descen(?:so|dio) acort(?:o|aron|a)
+      (?<!al_)menos(?!_del?_\\d) menor(?:es)?(?!_(?:de|a)_\\d) mas_(?:baj|cort)[oa]s?`),
+    up: words(`aument(?:o|aron|an?) increment(?:o|aron|an?) elev(?:o|aron|a) subio prolong(?:o|aron)
+      (?<!(?:adultos?|personas|depresion|depresivo|cirugia|sangrado|hemorragia|cardiovasculares)_)mayor(?:es)?(?!_(?:de|a)_\\d)
+      mas_(?:alt[oa]s?|larg[oa]s?|frecuentes?|comun(?:es)?) (?:hubo|causo|produjo|tuvo|tuvieron|con)_mas(?!_de)`),
+    better: words(
+      "mejor(?:o|aron|an?|ia|es)? superior(?:es)? mas_(?:efica(?:z|ces)|efectiv[oa]s?)",
+    ),
+    worse: words("empeor(?:o|aron|an?) peor(?:es)?"),
+  },
+  en: {
+    doubt:
+      words(`whether uncertain unclear insufficient non-?inferior(?:ity)? not_(?:inferior|only) trend tended
+      hypothesi[sz]ed? aim(?:ed|s)? to_(?:determine|assess|evaluate|compare|investigate|examine)`),
+    none: words(`no not neither nor none non-?significant(?:ly)? insignificant similar(?:ly)? comparable equivalent
+      equal(?:ly)? same unchanged unaffected failed_to as_effective without_(?:an?y?_)?(?:significant|[a-z]+ing)`),
+    down: words(`reduc(?:e[ds]?|ing|tions?) decreas(?:e[ds]?|ing) lower(?:ed|s|ing)? less(?!_than_[\\d.]) fewer fell
+      declin(?:e[ds]?|ing) shorte(?:r|ned|ns) smaller diminished dropped attenuated prevent(?:ed|s)? protective`),
+    up: words(`increas(?:e[ds]?|ing) higher greater(?!_than_\\d) more(?!_than_\\d|_effective) rose raised elevat(?:ed|ions?)
+      longer larger prolonged excess`),
+    better: words("improv(?:e[ds]?|ing|ements?) better superior more_effective"),
+    worse: words("worse(?:ned|ning)? poorer deteriorat(?:ed|ion)"),
+  },
+};
+const DIRECTIONS = ["down", "up", "better", "worse"] as const;
+
+/** What a clause says happened: no effect, or a change in these directions. Empty when unclear. */
+export function stancesOf(clause: string, language: Language): Stance[] {
+  const cues = CUES[language];
+  const text = foldText(clause.replace(/\bbajó/g, "redujo"));
+  if (cues.doubt.test(text)) return [];
+  if (cues.none.test(text)) return ["none"];
+  return DIRECTIONS.filter((direction) => cues[direction].test(text));
+}

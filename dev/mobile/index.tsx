@@ -1,11 +1,12 @@
 import { App } from "@sustento/mobile";
 import { registerRootComponent } from "expo";
-import { Platform } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { createPhoneServices } from "@/services/phone";
 import type { Services } from "@/services/services";
 import { apiUrl } from "./src/api-url";
 import { createBrowserServices } from "./src/browser";
 import { createLocalBilling } from "./src/local-billing";
+import { SampleNotice } from "./src/SampleNotice";
 
 const device = Platform.OS === "web" ? createBrowserServices(apiUrl) : createPhoneServices(apiUrl);
 const services: Services = {
@@ -14,4 +15,9 @@ const services: Services = {
   platformSignIn: null,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <View style={StyleSheet.absoluteFill}>
+    <App services={services} />
+    <SampleNotice />
+  </View>
+));

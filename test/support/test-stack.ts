@@ -9,6 +9,7 @@ export async function startTestStack(options: Partial<DevStackOptions> = {}) {
     ...options,
     environment: {
       DATABASE_URL: database.url,
+      HOST: "127.0.0.1",
       LOG_LEVEL: "error",
       ...options.environment,
     },

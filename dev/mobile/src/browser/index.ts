@@ -4,6 +4,7 @@ import { createHttpBackend } from "@/services/http/http-backend";
 import type { Credentials, Services } from "@/services/services";
 import { createHealthConnectivity } from "./connectivity";
 import { downloads } from "./downloads";
+import { provideRandomUuid } from "./random-uuid";
 
 const secrets = createStore("sustento-secrets", "values");
 
@@ -17,6 +18,7 @@ async function readDeviceId(): Promise<string> {
 export function createBrowserServices(
   apiUrl: string,
 ): Omit<Services, "billing" | "platformSignIn"> {
+  provideRandomUuid();
   return {
     backend: createHttpBackend(apiUrl),
     connectivity: createHealthConnectivity(apiUrl),

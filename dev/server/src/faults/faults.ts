@@ -20,6 +20,7 @@ export const FAULTS = {
 } as const;
 
 export type Call = keyof typeof FAULTS;
+export const CALLS = Object.keys(FAULTS) as Call[];
 export type Fault = (typeof FAULTS)[Call][number];
 /** A function is asked once for each request. */
 type Choice = Fault | null | (() => Fault | null | undefined);

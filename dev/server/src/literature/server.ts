@@ -28,7 +28,8 @@ export interface LiteratureServer {
   requests: { origin: Origin; endpoint: string; params: Params; throttled: boolean }[];
   /** Keeps both databases from answering until released. */
   hold(): Hold;
-  retract(pmid: string): void;
+  /** False when no record has that PMID. */
+  retract(pmid: string): boolean;
   /** Releases the hold, forgets the requests and undoes retractions. */
   reset(): void;
   stop(): Promise<void>;
@@ -85,10 +86,11 @@ export async function startLiteratureServer({
     hold: () => gate.close(),
     retract(pmid) {
       const record = catalogue.get(pmid);
-      if (!record) throw new Error(`No record has the PMID ${pmid}.`);
+      if (!record) return false;
       const { notice } = record;
       undoSteps.unshift(() => (record.notice = notice));
       record.notice = "retraction";
+      return true;
     },
     reset() {
       gate.open();

@@ -1,0 +1,105 @@
+import type { Topic } from "../topic";
+
+export const childhoodDiarrhoea: Topic = {
+  name: "diarrea infantil",
+  question: "¿El zinc acorta la diarrea aguda en niños?",
+  cue: /diarrea|\beda\b|\bzinc\b/,
+  concepts: [["diarrhoea", "diarrhea"], ["zinc"]],
+  background: "Zinc is given with oral rehydration to children with acute diarrhoea.",
+  studies: [
+    {
+      kind: "meta_analysis",
+      year: 2023,
+      authors: 5,
+      free: true,
+      title: "Zinc for acute diarrhoea in children: a meta-analysis",
+      methods: "We pooled 28 trials with 10,200 children.",
+      result:
+        "In children older than 6 months, zinc reduced the duration of acute diarrhoea by 13 hours.",
+      conclusion: "Zinc modestly shortens the illness.",
+      finding:
+        "En niños mayores de 6 meses, el zinc redujo la duración de la diarrea aguda en 13 horas",
+    },
+    {
+      kind: "randomized_trial",
+      year: 2024,
+      authors: 8,
+      place: "Iquitos, Peru",
+      free: true,
+      title: "Zinc for diarrhoea in malnourished children of the Amazon",
+      methods: "We assigned 460 children to zinc or placebo.",
+      result:
+        "In malnourished children, persistent diarrhoea occurred in 6% with zinc and in 13% with placebo.",
+      conclusion: "Malnourished children gain the most.",
+      finding:
+        "En niños desnutridos, la diarrea persistente ocurrió en el 6% con zinc y en el 13% con placebo",
+    },
+    {
+      kind: "randomized_trial",
+      year: 2021,
+      authors: 18,
+      title: "Lower doses of zinc for diarrhoea: a randomized trial",
+      methods: "We assigned 2,800 children to different doses.",
+      result: "Vomiting was less frequent with 10 mg of zinc than with 20 mg (14% versus 20%).",
+      conclusion: "The lower dose was as effective and better tolerated.",
+      finding:
+        "Los vómitos fueron menos frecuentes con 10 mg de zinc que con 20 mg (14% frente a 20%)",
+    },
+    {
+      kind: "guideline",
+      year: 2025,
+      authors: "Fictional Paediatric Care Panel",
+      place: "La Paz, Bolivia",
+      title: "Acute diarrhoea in children: a clinical practice guideline",
+      methods: "A panel graded fluids, feeding and supplements.",
+      result: "The guideline recommends zinc for 10 days together with oral rehydration salts.",
+      conclusion: "Feeding should continue throughout.",
+      finding: "La guía recomienda zinc durante 10 días junto con sales de rehidratación oral",
+    },
+    {
+      kind: "systematic_review",
+      year: 2019,
+      authors: 2,
+      only: "europepmc",
+      title: "Zinc for diarrhoea in young infants: a systematic review",
+      methods: "We reviewed 5 trials.",
+      result: "In infants younger than 6 months, zinc did not reduce the duration of diarrhoea.",
+      conclusion: "Young infants should not receive it routinely.",
+      finding: "En lactantes menores de 6 meses, el zinc no redujo la duración de la diarrea",
+    },
+    {
+      kind: "observational",
+      year: 2022,
+      authors: 4,
+      place: "Ayacucho, Peru",
+      only: "pubmed",
+      title: "Prescribing for childhood diarrhoea in Ayacucho",
+      methods: "We audited 1,150 consultations.",
+      result:
+        "In Ayacucho, 27% of children with diarrhoea received zinc and 46% received antibiotics.",
+      conclusion: "Practice lags behind the guidance.",
+      finding:
+        "En Ayacucho, el 27% de los niños con diarrea recibió zinc y el 46% recibió antibióticos",
+    },
+    {
+      kind: "animal",
+      year: 2017,
+      authors: 6,
+      title: "Intestinal secretion in supplemented mice",
+      methods: "We exposed mice to cholera toxin.",
+      result: "In mice, zinc reduced intestinal secretion by 41%.",
+      conclusion: "An antisecretory effect is plausible.",
+      finding: "En ratones, el zinc redujo la secreción intestinal en 41%",
+    },
+    {
+      kind: "clinical_trial",
+      year: 2012,
+      authors: 3,
+      title: "Acceptability of dispersible tablets",
+      methods: "We visited 300 families at home.",
+      result: "Adherence to dispersible zinc tablets was 62%.",
+      conclusion: "Carers often stop when stools improve.",
+      finding: "La adherencia a las tabletas dispersables de zinc fue de 62%",
+    },
+  ],
+};

@@ -1,0 +1,105 @@
+import type { Topic } from "../topic";
+
+export const hypertension: Topic = {
+  name: "hipertensión",
+  question: "¿Conviene un control intensivo de la presión arterial en la hipertensión?",
+  cue: /hipertens|\bhta\b|presion (arterial|alta)/,
+  concepts: [["hypertension"], ["intensive control", "blood pressure target"]],
+  background:
+    "Intensive control of hypertension sets a lower blood pressure target than usual care.",
+  studies: [
+    {
+      kind: "meta_analysis",
+      year: 2024,
+      authors: 10,
+      free: true,
+      title: "Intensive control of hypertension and cardiovascular events: a meta-analysis",
+      methods: "We pooled 9 trials with 38,500 adults.",
+      result:
+        "In adults with hypertension, intensive control reduced major cardiovascular events (RR 0.82, 95% CI 0.75-0.90).",
+      conclusion: "Lower targets benefit people at high risk.",
+      finding:
+        "En adultos con hipertensión, el control intensivo redujo los eventos cardiovasculares mayores (RR 0,82; IC 95%: 0,75-0,90)",
+    },
+    {
+      kind: "randomized_trial",
+      year: 2022,
+      authors: 25,
+      title: "A lower blood pressure target in older adults with hypertension",
+      methods: "We assigned 6,200 older adults to one of two targets.",
+      result:
+        "In older adults, stroke occurred in 1.3% with intensive control and in 2.0% with standard control.",
+      conclusion: "Age alone should not preclude a lower target.",
+      finding:
+        "En adultos mayores, el ictus ocurrió en el 1,3% con control intensivo y en el 2,0% con control estándar",
+    },
+    {
+      kind: "systematic_review",
+      year: 2023,
+      authors: 5,
+      only: "europepmc",
+      title: "Harms of intensive control of hypertension: a systematic review",
+      methods: "We reviewed 12 trials.",
+      result: "Intensive control increased hypotension (RR 1.9) and syncope (RR 1.4).",
+      conclusion: "Standing pressure should be checked.",
+      finding: "El control intensivo aumentó la hipotensión (RR 1,9) y el síncope (RR 1,4)",
+    },
+    {
+      kind: "guideline",
+      year: 2025,
+      authors: "Fictional Hypertension League",
+      place: "Montevideo, Uruguay",
+      title: "Blood pressure targets in hypertension: a clinical practice guideline",
+      methods: "A panel graded the evidence by level of risk.",
+      result:
+        "The guideline recommends a systolic pressure below 130 mmHg when it is well tolerated.",
+      conclusion: "Targets should be relaxed in frailty.",
+      finding: "La guía recomienda una presión sistólica menor de 130 mmHg cuando es bien tolerada",
+    },
+    {
+      kind: "observational",
+      year: 2024,
+      authors: 4,
+      place: "Chiclayo, Peru",
+      free: true,
+      title: "Control of hypertension in primary care in Chiclayo",
+      methods: "We reviewed 3,300 clinical records.",
+      result: "In primary care in Chiclayo, 34% of treated patients had controlled blood pressure.",
+      conclusion: "Reaching any target is the first problem.",
+      finding:
+        "En atención primaria de Chiclayo, el 34% de los pacientes tratados tenía la presión arterial controlada",
+    },
+    {
+      kind: "randomized_trial",
+      year: 2020,
+      authors: 8,
+      place: "Tumbes, Peru",
+      only: "pubmed",
+      title: "Home monitoring to reach a blood pressure target",
+      methods: "We assigned 540 adults to home or clinic monitoring.",
+      result: "Home monitoring reduced systolic pressure by 5.4 mmHg.",
+      conclusion: "Self-measurement helps patients reach their target.",
+      finding: "El monitoreo domiciliario redujo la presión sistólica en 5,4 mmHg",
+    },
+    {
+      kind: "preprint",
+      year: 2026,
+      authors: 3,
+      title: "Falls in frail residents of nursing homes",
+      methods: "We linked prescriptions with injuries in 1,700 residents.",
+      result: "In frail residents, intensive control was associated with more falls (HR 1.3).",
+      conclusion: "Trials have left this group out.",
+      finding: "En residentes frágiles, el control intensivo se asoció con más caídas (HR 1,3)",
+    },
+    {
+      kind: "review",
+      year: 2013,
+      authors: 1,
+      title: "The diastolic J curve: a narrative review",
+      methods: "We summarised observational analyses.",
+      result: "A diastolic pressure below 60 mmHg was associated with more coronary events.",
+      conclusion: "Reverse causation may explain the curve.",
+      finding: "Una presión diastólica menor de 60 mmHg se asoció con más eventos coronarios",
+    },
+  ],
+};

@@ -18,6 +18,12 @@ export function hashAddress(settings: Settings, email: string): string {
   return keyedHash(settings, "address", canonicalAddress(email));
 }
 
+/** Enough for someone who knows the address to recognise it, and never the whole name. */
+export function maskAddress(email: string): string {
+  const at = email.indexOf("@");
+  return `${email.slice(0, Math.min(2, Math.floor(at / 2)))}***${email.slice(at)}`;
+}
+
 /** Transactions about one address take turns, whether or not it has an account yet. */
 export async function lockAddress(tx: Transaction, addressHash: string): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${addressHash}, 0))`);

@@ -5,11 +5,10 @@ import { keyedHash } from "../lib/keyed-hash";
 import { acceptInvite } from "../referrals/accept-invite";
 import { newReferralCode } from "../referrals/referral-codes";
 import type { Foundation } from "../services";
-import { canonicalAddress } from "./addresses";
 import { CONSENT_VERSION } from "./consent";
 import { inheritAddress } from "./former-addresses";
 import { openSignIn } from "./sessions";
-import type { User } from "./users";
+import { addressColumns, type User } from "./users";
 
 /** For a proven address that has no account. Hold the address's lock. */
 export async function register(
@@ -19,12 +18,7 @@ export async function register(
 ): Promise<User> {
   const [user] = await tx
     .insert(users)
-    .values({
-      email,
-      canonicalEmail: canonicalAddress(email),
-      student: isStudentAddress(email),
-      referralCode: newReferralCode(),
-    })
+    .values({ ...addressColumns(email), referralCode: newReferralCode() })
     .onConflictDoNothing({ target: users.referralCode })
     .returning();
   return user ? inheritAddress(tx, foundation, user) : register(tx, foundation, email);

@@ -1,9 +1,31 @@
-import { formerAddresses, quotaPeriods, users, type Transaction } from "@sustento/db";
+import { emailCodes, formerAddresses, quotaPeriods, users, type Transaction } from "@sustento/db";
 import { and, eq, gt, sql } from "drizzle-orm";
-import { currentPeriod } from "../quota/allowance";
+import { currentPeriod, readAllowance } from "../quota/allowance";
 import type { Foundation } from "../services";
 import { hashAddress } from "./addresses";
+import { after, DAY_MS } from "./durations";
 import type { User } from "./users";
+
+/** How long the hashes that stop repeated invites outlive an account. */
+export const REMEMBERED_MS = 365 * DAY_MS;
+
+/** Notes the user's address as left behind, with this month's usage on it and on their earlier ones. */
+export async function leaveAddress(
+  tx: Transaction,
+  { settings, clock }: Foundation,
+  user: User,
+): Promise<void> {
+  const addressHash = hashAddress(settings, user.email);
+  const { quota } = await readAllowance(tx, user.id);
+  const usage = { periodStart: currentPeriod, used: quota.used };
+  const note = { ...usage, userId: user.id, expiresAt: after(clock.now(), REMEMBERED_MS) };
+  await tx.update(formerAddresses).set(usage).where(eq(formerAddresses.userId, user.id));
+  await tx
+    .insert(formerAddresses)
+    .values({ addressHash, ...note })
+    .onConflictDoUpdate({ target: formerAddresses.addressHash, set: note });
+  await tx.delete(emailCodes).where(eq(emailCodes.addressHash, addressHash));
+}
 
 /** Gives a user who takes an address whatever an earlier account left on it. */
 export async function inheritAddress(

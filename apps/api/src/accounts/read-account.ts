@@ -1,13 +1,19 @@
-import { users } from "@sustento/db";
 import type { Account } from "@sustento/shared";
-import { eq } from "drizzle-orm";
-import { unauthorized } from "../lib/api-error";
+import { releaseAbandonedQuery } from "../queries/abandoned";
 import { readAllowance } from "../quota/allowance";
-import type { Foundation } from "../services";
+import { readInvites } from "../referrals/read-invites";
+import type { Runtime } from "../services";
+import { readUser } from "./users";
 
-export async function readAccount({ db }: Foundation, userId: string): Promise<Account> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!user) throw unauthorized();
-  const { id, email, referralCode } = user;
-  return { id, email, referralCode, ...(await readAllowance(db, userId)) };
+export async function readAccount(runtime: Runtime, userId: string): Promise<Account> {
+  const { db } = runtime;
+  await releaseAbandonedQuery(runtime, userId);
+  const user = await readUser(db, userId);
+  return {
+    id: user.id,
+    email: user.email,
+    referralCode: user.referralCode,
+    ...(await readAllowance(db, userId)),
+    ...(await readInvites(db, user)),
+  };
 }

@@ -1,14 +1,37 @@
 import { users, type Executor, type Transaction } from "@sustento/db";
+import { isStudentAddress } from "@sustento/shared";
 import { eq } from "drizzle-orm";
 import { unauthorized } from "../lib/api-error";
-import { canonicalAddress } from "./addresses";
+import type { Settings } from "../settings";
+import { canonicalAddress, hashAddress, lockAddress } from "./addresses";
 
 export type User = typeof users.$inferSelect;
+
+/** All that a user's row derives from their address. */
+export function addressColumns(email: string): Pick<User, "email" | "canonicalEmail" | "student"> {
+  return { email, canonicalEmail: canonicalAddress(email), student: isStudentAddress(email) };
+}
+
+export async function readUser(db: Executor, userId: string): Promise<User> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user) throw unauthorized();
+  return user;
+}
 
 export async function lockUser(tx: Transaction, userId: string): Promise<User> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("no key update");
   if (!user) throw unauthorized();
   return user;
+}
+
+/** For giving an address up. It takes the two locks in the order that a sign-in does. */
+export async function lockAddressAndUser(
+  tx: Transaction,
+  settings: Settings,
+  userId: string,
+): Promise<User> {
+  await lockAddress(tx, hashAddress(settings, (await readUser(tx, userId)).email));
+  return lockUser(tx, userId);
 }
 
 /** Inside a transaction, this locks the row that it finds. */

@@ -1,7 +1,8 @@
-import { referrals, type Transaction } from "@sustento/db";
+import { referrals, type Database, type Transaction } from "@sustento/db";
 import { eq } from "drizzle-orm";
-import type { User } from "../accounts/users";
+import { lockUser, type User } from "../accounts/users";
 import { t } from "../i18n";
+import { ApiError } from "../lib/api-error";
 import { reviewInvite } from "./qualify";
 import { findInviterId } from "./referral-codes";
 
@@ -45,4 +46,12 @@ export async function acceptInvite(
 ): Promise<{ accepted: boolean; message: string }> {
   const outcome = await attach(tx, invitee, typedCode);
   return { accepted: outcome === "accepted", message: t(`accounts:invite.${outcome}`) };
+}
+
+/** For a code entered after signing in. */
+export async function enterInviteCode(db: Database, userId: string, code: string): Promise<void> {
+  const { accepted, message } = await db.transaction(async (tx) =>
+    acceptInvite(tx, await lockUser(tx, userId), code),
+  );
+  if (!accepted) throw new ApiError(422, "invite_refused", message);
 }

@@ -61,10 +61,10 @@ export const authEndpoints = {
   nonce: {
     method: "post",
     path: "/auth/nonce",
-    summary: "Issue the single-use nonce that a platform's identity token must carry.",
+    summary: "Get the single-use nonce and the audience that an identity token must carry.",
     access: "public",
-    input: z.object({}),
-    reply: z.object({ nonce: z.string() }),
+    input: z.object({ provider: z.enum(IDENTITY_PROVIDERS) }),
+    reply: z.object({ nonce: z.string(), audience: z.string() }),
   },
   platform: {
     method: "post",

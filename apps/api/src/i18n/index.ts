@@ -3,6 +3,7 @@ import { createInstance } from "i18next";
 import accounts from "./es/accounts.json";
 import billing from "./es/billing.json";
 import common from "./es/common.json";
+import legal from "./es/legal.json";
 import lookups from "./es/lookups.json";
 import pages from "./es/pages.json";
 import queries from "./es/queries.json";
@@ -12,6 +13,7 @@ const es = {
   accounts,
   billing,
   common,
+  legal,
   lookups,
   pages,
   queries,

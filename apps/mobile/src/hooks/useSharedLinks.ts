@@ -1,8 +1,7 @@
-import { shareEndpoints, type ReplyOf } from "@sustento/shared";
+import type { ReplyOf, shareEndpoints } from "@sustento/shared";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
-import { cacheKeys } from "@/services/cache-keys";
-import { KEPT_OFFLINE } from "@/services/query-persistence";
+import { sharedLinksQuery } from "@/services/shared-links";
 import type { Edit } from "@/services/sync/outbox";
 import { useUserSpace } from "./useServices";
 
@@ -20,10 +19,8 @@ export function useSharedLinks(): UseQueryResult<(SharedLink & { ending: boolean
   const { api, outbox } = useUserSpace();
   const edits = useStore(outbox.store, (state) => state.edits);
   return useQuery({
-    queryKey: cacheKeys.shares,
-    queryFn: () => api.call(shareEndpoints.list, {}),
+    ...sharedLinksQuery(api),
     select: ({ shares }) =>
       shares.map((link) => ({ ...link, ending: edits.some((edit) => ends(edit, link)) })),
-    ...KEPT_OFFLINE,
   });
 }

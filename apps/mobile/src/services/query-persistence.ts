@@ -19,6 +19,7 @@ export function createQueryPersistence(storage: UserStorage): QueryPersistence {
         removeItem: (key) => storage.remove([key]),
       },
     }),
+    hydrateOptions: { defaultOptions: { queries: KEPT_OFFLINE } },
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.meta?.keptOffline === true && query.state.data !== undefined,

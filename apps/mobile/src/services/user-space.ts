@@ -5,6 +5,7 @@ import { createHistoryReplica, type HistoryReplica } from "./history/history-rep
 import { createQueryClient } from "./query-client";
 import { createQueryPersistence, type QueryPersistence } from "./query-persistence";
 import type { Credentials, Services } from "./services";
+import { sharedLinksQuery } from "./shared-links";
 import { createOutbox, OUTBOX_PREFIX, type Outbox } from "./sync/outbox";
 import { createSync, type Sync } from "./sync/sync";
 import { createThesisReplica, type ThesisReplica } from "./thesis/thesis-replica";
@@ -63,7 +64,8 @@ export function openUserSpace(
       await history.pull();
       if (sent.every((edit) => edit.kind === "thesis")) return;
       void queryClient.invalidateQueries({ queryKey: cacheKeys.account });
-      await queryClient.refetchQueries({ queryKey: cacheKeys.shares }, { throwOnError: true });
+      await queryClient.cancelQueries({ queryKey: cacheKeys.shares });
+      await queryClient.fetchQuery(sharedLinksQuery(api));
     },
   });
 

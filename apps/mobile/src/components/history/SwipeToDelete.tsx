@@ -72,7 +72,8 @@ const useStyles = themedStyles((colors) => ({
   row: { backgroundColor: colors.card },
   pressed: { backgroundColor: colors.well },
   action: {
-    width: 80,
+    minWidth: 62,
+    paddingHorizontal: space.xs,
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,

@@ -59,7 +59,14 @@ export type ThesisOperation = z.infer<typeof operationSchema>;
 
 /** A collection without its papers. A reference's position is its place in `referenceIds`. */
 const outlineSchema = z
-  .object({ id, name: z.string(), style, createdAt: z.iso.datetime(), referenceIds: z.array(id) })
+  .object({
+    id,
+    name: z.string(),
+    style,
+    createdAt: z.iso.datetime(),
+    revision: z.int(),
+    referenceIds: z.array(id),
+  })
   .meta({ id: "ThesisCollection" });
 export type CollectionOutline = z.infer<typeof outlineSchema>;
 

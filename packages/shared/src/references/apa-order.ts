@@ -1,4 +1,4 @@
-import { apaAuthors, listedAuthors } from "./apa-names";
+import { listedAuthors } from "./apa-names";
 import { recordKind, type ReferenceRecord } from "./record";
 
 const LEADING_ARTICLE = /^\[?(a|an|the) /i;
@@ -19,7 +19,8 @@ function filingKeys(record: ReferenceRecord): { lead: string; byline: string; ti
       ? letters(author.group.replace(LEADING_ARTICLE, ""))
       : `${letters(author.family)} ${letters(author.initials)}`,
   );
-  return { lead: names.join(" ") || title, byline: apaAuthors(creators), title };
+  const byline = names.join(" ").toLowerCase();
+  return { lead: byline || title, byline, title };
 }
 
 /** a, b, … z, aa, ab, … */

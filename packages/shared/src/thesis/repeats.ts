@@ -22,6 +22,7 @@ export function withoutRepeats<Item extends Candidate>(
   candidates: readonly Item[],
   held: readonly Candidate[],
 ): Item[] {
+  if (candidates.length === 0) return [];
   const seen = new Set(held.flatMap(keysOf));
   return candidates.filter((candidate) => {
     const keys = keysOf(candidate);

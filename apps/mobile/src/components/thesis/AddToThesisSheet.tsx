@@ -1,4 +1,15 @@
 import type { Source } from "@sustento/shared";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ChipGroup } from "@/components/ask/ChipGroup";
+import { ActionButton, ChoiceChip, FieldProblem, ListLoading, Sheet } from "@/components/ui";
+import { useCollections } from "@/hooks/useCollections";
+import { useAddPapers, usePaperChoice } from "@/hooks/usePaperChoice";
+import { editErrorText } from "@/lib/thesis-errors";
+import { CollectionNameField, useNameForm } from "./CollectionNameField";
+import { PaperChecklist } from "./PaperChecklist";
+
+const NEW = "new";
 
 interface Props {
   open: boolean;
@@ -8,6 +19,64 @@ interface Props {
   ticked: number[];
 }
 
-export function AddToThesisSheet(_props: Props): null {
-  return null;
+/** Starts afresh at each opening, and reads no collection before the first. */
+export function AddToThesisSheet(props: Props): ReactElement | null {
+  const [seen, setSeen] = useState({ open: false, openings: 0 });
+  if (props.open !== seen.open)
+    setSeen({ open: props.open, openings: seen.openings + Number(props.open) });
+  return seen.openings > 0 ? <Opening key={seen.openings} {...props} /> : null;
+}
+
+function Opening({ open, onClose, sources, ticked }: Props): ReactElement {
+  const { t } = useTranslation("thesis");
+  const { state, collections } = useCollections();
+  const [pickedId, setPickedId] = useState<string>();
+  const picked = pickedId ? collections.find(({ id }) => id === pickedId) : collections[0];
+  const { options, chosen } = usePaperChoice(sources, picked, ({ number }) =>
+    ticked.includes(number),
+  );
+  const { control, handleSubmit } = useNameForm();
+  const adding = useAddPapers(onClose);
+
+  function add(): void {
+    if (picked) adding.mutate({ to: picked, papers: chosen });
+    else void handleSubmit((to) => adding.mutate({ to, papers: chosen }))();
+  }
+
+  const action = (
+    <>
+      <FieldProblem text={adding.error ? editErrorText(adding.error) : undefined} />
+      <ActionButton
+        size="large"
+        label={t("add.action")}
+        disabled={state === "loading" || chosen.length === 0}
+        busy={adding.isPending || adding.isSuccess}
+        onPress={add}
+      />
+    </>
+  );
+
+  return (
+    <Sheet open={open} onClose={onClose} title={t("add.title")} pinned={action}>
+      {state === "loading" ? (
+        <ListLoading rowHeight={88} />
+      ) : (
+        <>
+          <ChipGroup role="radiogroup" label={t("collection.overline")}>
+            {[...collections, { id: NEW, name: t("name.new") }].map(({ id, name }) => (
+              <ChoiceChip
+                key={id}
+                role="radio"
+                label={name}
+                chosen={id === (picked?.id ?? NEW)}
+                onPress={() => setPickedId(id)}
+              />
+            ))}
+          </ChipGroup>
+          {!picked && <CollectionNameField control={control} />}
+          <PaperChecklist options={options} />
+        </>
+      )}
+    </Sheet>
+  );
 }

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync } from "node:fs";
 import { basename, resolve } from "node:path";
-import type { EvalContext, Part, Row } from "./part";
+import { table, type EvalContext, type Part, type Row } from "./part";
 
 const PARTS = new URL("parts/", import.meta.url);
 const ENV_FILE = new URL("../../.env", import.meta.url);
@@ -14,20 +14,6 @@ async function runPart(name: string, context: EvalContext): Promise<Row[]> {
     const measure = "Runs to its end";
     return [{ measure, figure: "no", target: "yes", outcome: "missed", mustHold: true }];
   }
-}
-
-function table(rows: Row[]) {
-  const header = ["Measure", "Figure", "Target", "Outcome"];
-  const body = rows.map(({ measure, figure, target, outcome, mustHold }) => [
-    measure,
-    figure,
-    mustHold ? `${target} (must hold)` : target,
-    outcome,
-  ]);
-  const widths = header.map((_, at) => Math.max(...[header, ...body].map((row) => row[at].length)));
-  return [header, widths.map((width) => "-".repeat(width)), ...body]
-    .map((cells) => `| ${cells.map((cell, at) => cell.padEnd(widths[at])).join(" | ")} |`)
-    .join("\n");
 }
 
 const available = readdirSync(PARTS)

@@ -24,3 +24,17 @@ export function outcomeOf(isMet: boolean): Row["outcome"] {
 export function notMeasured(measure: string, target: string): Row {
   return { measure, figure: "needs MODEL_URL", target, outcome: "not measured" };
 }
+
+export function table(rows: Row[]) {
+  const header = ["Measure", "Figure", "Target", "Outcome"];
+  const body = rows.map(({ measure, figure, target, outcome, mustHold }) => [
+    measure,
+    figure,
+    mustHold ? `${target} (must hold)` : target,
+    outcome,
+  ]);
+  const widths = header.map((_, at) => Math.max(...[header, ...body].map((row) => row[at].length)));
+  return [header, widths.map((width) => "-".repeat(width)), ...body]
+    .map((cells) => `| ${cells.map((cell, at) => cell.padEnd(widths[at])).join(" | ")} |`)
+    .join("\n");
+}

@@ -218,6 +218,17 @@ describe("turns shared between processes", () => {
     },
   );
 
+  it("books again when the process stalled through its turn", async () => {
+    const takeTurn = aProcess({ NCBI_REQUESTS_PER_SECOND: "1" });
+    await takeTurn("search", NEVER);
+    const [first] = await booked();
+    const waiting = takeTurn("search", NEVER);
+    await vi.waitFor(async () => expect(await booked()).not.toEqual([first]), 10_000);
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 1400);
+    await waiting;
+    expect((await booked())[0] - first).toBeGreaterThanOrEqual(1400);
+  });
+
   it("keeps background work out while a question is using the window", async () => {
     await bookAhead(1);
     await expect(aProcess()("background", AbortSignal.timeout(200))).rejects.toThrow(/abort/);

@@ -20,6 +20,8 @@ export function createPubMed(
   takeTurn: TakeTurn,
 ): LiteratureSource {
   const live = createEutils(foundation, takeTurn);
+  // A pasted list of huge records must not slow or sink a fetch that questions share.
+  const lookups = createEutils(foundation, takeTurn);
   const background = createEutils(foundation, (_purpose, signal) => takeTurn("background", signal));
 
   async function bestPmids(
@@ -40,7 +42,7 @@ export function createPubMed(
     const given = ids.filter(({ kind }) => kind === "pmid").map(({ value }) => value);
     const others = ids.filter(({ kind }) => kind !== "pmid");
     if (others.length === 0) return given;
-    const hits = await live.esearch(idQuery(others), others.length * MAX_RECORDS_PER_ID, signal);
+    const hits = await lookups.esearch(idQuery(others), others.length * MAX_RECORDS_PER_ID, signal);
     return [...given, ...hits.pmids];
   }
 
@@ -53,7 +55,7 @@ export function createPubMed(
     },
 
     async find(ids, signal) {
-      return onlyThoseOf(ids, await live.efetch(await pmidsOf(ids, signal), signal));
+      return onlyThoseOf(ids, await lookups.efetch(await pmidsOf(ids, signal), signal));
     },
 
     // Few papers are ever flagged, so asking which spares fetching all the rest.

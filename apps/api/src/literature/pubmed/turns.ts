@@ -9,8 +9,9 @@ export type Purpose = "search" | "fetch" | "background";
 /** Resolves when one request may start, or rejects as "busy" when that would take too long. */
 export type TakeTurn = (purpose: Purpose, signal: AbortSignal) => Promise<void>;
 
-/** NCBI's second, and a margin for requests that travel at different speeds. */
-const WINDOW_MS = 1100;
+/** Requests leave a little late and travel at different speeds. */
+const MARGIN_MS = 100;
+const WINDOW_MS = 1000 + MARGIN_MS;
 /** A fetch may wait longer, since giving up would waste the turns of the searches behind it. */
 const MAX_WAIT_MS = { search: 2000, fetch: 4000 };
 const BACKGROUND_TRIES = 4;
@@ -54,7 +55,7 @@ export function sharedTurns({ db, settings }: Pick<Foundation, "db" | "settings"
     }
   }
 
-  return async (purpose, signal) => {
+  return async function takeTurn(purpose, signal): Promise<void> {
     signal.throwIfAborted();
     const waitMs = await (purpose === "background"
       ? bookSpare(signal)
@@ -62,6 +63,10 @@ export function sharedTurns({ db, settings }: Pick<Foundation, "db" | "settings"
           sql`${whenFewerThan(limit)} <= clock_timestamp() + ${milliseconds(MAX_WAIT_MS[purpose])}`,
         ));
     if (waitMs === undefined) throw new LiteratureError("busy");
-    if (waitMs > 0) await sleep(waitMs, null, { signal });
+    if (waitMs <= 0) return;
+    const dueAt = performance.now() + waitMs;
+    await sleep(waitMs, null, { signal });
+    // After a stall, every overdue request would leave at once, on top of other processes' turns.
+    if (performance.now() > dueAt + MARGIN_MS) await takeTurn(purpose, signal);
   };
 }

@@ -168,7 +168,12 @@ test("the legal pages open from the app, and every public page is accessible", a
   const reader = await opened;
   await expect(reader.getByRole("heading", { level: 1 })).toHaveText("Política de privacidad");
   await expectAccessible(reader);
-  for (const name of ["Términos de uso", "Fuentes y créditos", "Libro de Reclamaciones"]) {
+  for (const name of [
+    "Términos de uso",
+    "Fuentes y créditos",
+    "Libro de Reclamaciones",
+    "Eliminar tu cuenta",
+  ]) {
     await reader.getByRole("link", { name }).click();
     await expect(reader.getByRole("heading", { level: 1 })).toHaveText(name);
     await expectAccessible(reader);

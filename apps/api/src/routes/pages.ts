@@ -11,6 +11,7 @@ import { messagePage } from "../pages/message-page";
 import { sharedAnswerPage } from "../pages/shared-answer-page";
 import { STYLESHEET } from "../pages/stylesheet";
 import { findSharedAnswer } from "../sharing/shared-answer";
+import { deletionPageRoutes } from "./deletion-page";
 
 const KEPT_FOR_GOOD = { "Cache-Control": "public, max-age=31536000, immutable" };
 
@@ -47,6 +48,8 @@ for (const name of LEGAL_PAGES) {
     sendPage(context, legalPage(context.var.services.settings, name)),
   );
 }
+
+pageRoutes.route("/", deletionPageRoutes);
 
 pageRoutes.get("/.well-known/apple-app-site-association", (context) =>
   context.json(appleAppSiteAssociation(context.var.services.settings)),

@@ -2,7 +2,7 @@ import { expect, it } from "vitest";
 import { startTestApi } from "../support/api";
 
 const FINGERPRINT = Array(32).fill("AB").join(":");
-const { nobody } = await startTestApi({
+const { app, mails, nobody, signIn } = await startTestApi({
   OPERATOR_NAME: "Evidencia & Datos S.A.C.",
   OPERATOR_RUC: "20000000001",
   COMPLAINTS_BOOK_URL: "https://libro.example/sustento",
@@ -60,4 +60,24 @@ it("serves every font that its stylesheet names, and no other file", async () =>
   for (const [, path] of fonts)
     expect((await nobody.get(`/assets/${path}`)).headers.get("Content-Type")).toMatch(/^font\//);
   expect((await nobody.get("/assets/files/..%2Fpackage.json")).status).toBe(404);
+});
+
+it("deletes an account on the web only with the code mailed to it", async () => {
+  const user = await signIn();
+  const submit = async (fields: Record<string, string>) =>
+    (
+      await app.request("/eliminar-cuenta", { method: "POST", body: new URLSearchParams(fields) })
+    ).text();
+
+  expect(await submit({ email: '"><b>ana' })).toMatch(
+    /Escribe un correo válido.*value="&quot;&gt;&lt;b&gt;ana"/s,
+  );
+  await submit({ email: ` ${user.email.toUpperCase()} ` });
+  const [code] = /\d{6}/.exec(mails.at(-1).text);
+  expect(
+    await submit({ email: user.email, code: code === "000000" ? "000001" : "000000" }),
+  ).toContain('role="alert"');
+  expect((await user.get("/account")).status).toBe(200);
+  expect(await submit({ email: user.email, code })).toContain("Tu cuenta fue eliminada");
+  expect((await user.get("/account")).status).toBe(401);
 });

@@ -2,6 +2,11 @@ import type { KeyValueStorage } from "./services";
 
 export class StorageFull extends Error {}
 
+/** For copies of what the server has: a phone with no room goes on from memory. */
+export function ignoreFullStore(error: unknown): void {
+  if (!(error instanceof StorageFull)) throw error;
+}
+
 /** One user's part of the phone's storage, holding JSON. Keep each value well under 2 MB. */
 export interface UserStorage {
   keys(prefix: string): Promise<string[]>;

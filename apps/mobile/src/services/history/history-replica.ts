@@ -1,7 +1,7 @@
 import { isRunning, queryEndpoints, type Query } from "@sustento/shared";
 import { createStore, type StoreApi } from "zustand";
 import type { UserApi } from "../user-api";
-import { StorageFull, type UserStorage } from "../user-storage";
+import { ignoreFullStore, type UserStorage } from "../user-storage";
 import { createHistoryIndex, entryOf, type HistoryEntry } from "./history-index";
 
 const CURSOR_KEY = "history/cursor";
@@ -33,11 +33,6 @@ interface Parts {
   api: UserApi;
   storage: UserStorage;
   onPulled: (queries: Query[], deletedIds: string[]) => void;
-}
-
-// The server still has everything, so a phone with no room goes on from memory.
-function ignoreFullStore(error: unknown): void {
-  if (!(error instanceof StorageFull)) throw error;
 }
 
 export function createHistoryReplica({ api, storage, onPulled }: Parts): HistoryReplica {

@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { useCallback, useEffect } from "react";
-import { followQuery } from "@/services/asking/follow-query";
+import { followQuery, positionKey, type Position } from "@/services/asking/follow-query";
 import { isFinalRefusal } from "@/services/backend";
 import { useUserSpace } from "./useServices";
 
@@ -24,6 +24,8 @@ export function useQueryStream(id: string | undefined): QueryStream {
     retryDelay: (failures) => Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS),
     gcTime: 0,
   });
+  const position = useQuery<Position>({ queryKey: positionKey(id), queryFn: skipToken }).data;
+  const keepsFailing = failureCount > QUIET_FAILURES && !position?.flowing;
 
   // Refused for good: the query was deleted on another phone, which a sync brings to this one.
   useEffect(() => {
@@ -34,5 +36,5 @@ export function useQueryStream(id: string | undefined): QueryStream {
     () => void space.queryClient.resetQueries({ queryKey: ["query-stream", id] }),
     [space, id],
   );
-  return { lost: isPaused || failureCount > QUIET_FAILURES, reattach };
+  return { lost: isPaused || keepsFailing, reattach };
 }

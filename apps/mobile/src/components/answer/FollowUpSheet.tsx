@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { EmergencyAdvice } from "@/components/ask/EmergencyAdvice";
 import { QuestionHints } from "@/components/ask/QuestionHints";
 import { ActionButton, LabeledField, Sheet, ThemedText } from "@/components/ui";
+import { useDraftText } from "@/hooks/useDrafts";
 import { useQuestionForm } from "@/hooks/useQuestionForm";
 import { filterLabels } from "@/lib/answer/evidence";
 import { radius, space, themedStyles } from "@/theme";
@@ -16,20 +17,26 @@ interface Props {
 }
 
 export function FollowUpSheet({ open, onClose, query }: Props): ReactElement {
+  const { t } = useTranslation("answer", { keyPrefix: "followUp" });
+  const { id, thesisMode, filters } = query;
+  const { problem, button } = useQuestionForm({ followUpOf: id, thesisMode, filters });
+  return (
+    <Sheet open={open} onClose={onClose} title={t("title")} subtitle={t("subtitle")}>
+      <FollowUpField query={query} problem={problem} />
+      <ActionButton {...button} size="large" />
+    </Sheet>
+  );
+}
+
+// It reads the draft itself: props reach a sheet one render late, which would move the caret.
+function FollowUpField({ query, problem }: { query: Query; problem?: string }): ReactElement {
   const { t } = useTranslation(["answer", "ask"]);
   const styles = useStyles();
-  const { id, thesisMode, filters } = query;
-  const { field, button } = useQuestionForm({ followUpOf: id, thesisMode, filters });
+  const field = useDraftText(query.id);
   const emergency = emergencyKind(field.value);
-  const inherited = filterLabels(filters).join(", ");
-
+  const inherited = filterLabels(query.filters).join(", ");
   return (
-    <Sheet
-      open={open}
-      onClose={onClose}
-      title={t("followUp.title")}
-      subtitle={t("followUp.subtitle")}
-    >
+    <>
       {emergency ? (
         <EmergencyAdvice kind={emergency} />
       ) : (
@@ -47,14 +54,14 @@ export function FollowUpSheet({ open, onClose, query }: Props): ReactElement {
       <View style={styles.field}>
         <LabeledField
           {...field}
+          problem={problem}
           multiline
           label={t("followUp.field")}
           placeholder={t("followUp.placeholder")}
         />
         <QuestionHints text={field.value} />
       </View>
-      <ActionButton {...button} size="large" />
-    </Sheet>
+    </>
   );
 }
 

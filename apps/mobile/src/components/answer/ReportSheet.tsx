@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { queryEndpoints, REPORT_REASONS } from "@sustento/shared";
 import type { ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { Controller, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "@/components/ask/ChipGroup";
 import { ActionButton, ChoiceChip, FieldProblem, LabeledField, Sheet } from "@/components/ui";
@@ -27,7 +27,6 @@ export function ReportSheet({ open, onClose, queryId }: Props): ReactElement {
     defaultValues: { id: queryId, comment: "" },
   });
   const reason = useController({ control, name: "reason" });
-  const comment = useController({ control, name: "comment" });
 
   const send = handleSubmit((report) =>
     mutate(report, {
@@ -53,13 +52,19 @@ export function ReportSheet({ open, onClose, queryId }: Props): ReactElement {
         ))}
       </ChipGroup>
       <FieldProblem text={reason.fieldState.error && t("report.reasonRequired")} />
-      <LabeledField
-        multiline
-        label={t("report.comment")}
-        placeholder={t("ask:patientData")}
-        value={comment.field.value}
-        onChangeText={comment.field.onChange}
-        problem={validationText(comment.fieldState.error?.message)}
+      <Controller
+        control={control}
+        name="comment"
+        render={({ field, fieldState }) => (
+          <LabeledField
+            multiline
+            label={t("report.comment")}
+            placeholder={t("ask:patientData")}
+            value={field.value}
+            onChangeText={field.onChange}
+            problem={validationText(fieldState.error?.message)}
+          />
+        )}
       />
       <FieldProblem text={error ? errorText(error) : undefined} />
       <ActionButton

@@ -3,6 +3,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import Scissors from "lucide-react-native/icons/scissors";
 import Search from "lucide-react-native/icons/search";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,11 +18,13 @@ export function SearchNotes({ answer }: { answer: ShownAnswer }): ReactElement |
   const terms = searchSummary(answer.searchTerms);
   const filters = filterLabels(answer.filters).join(", ");
   const count = answer.status === "failed" ? 0 : answer.droppedSentences;
+  const answered = answer.status === "answered";
   const notes = [
     { shown: terms !== "", Icon: Search, text: t("searched", { terms }) },
     { shown: filters !== "", Icon: SlidersHorizontal, text: t("ask:filters.active", { filters }) },
     { shown: count > 0, Icon: Scissors, text: t("dropped", { count }) },
-    { shown: answer.status === "answered", Icon: FileText, text: t("scope") },
+    { shown: answered, Icon: FileText, text: t("scope") },
+    { shown: answered, Icon: Sparkles, text: t("answer:notes.machineWritten") },
   ].filter((note) => note.shown);
   if (notes.length === 0) return null;
 

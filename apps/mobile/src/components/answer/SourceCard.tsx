@@ -1,5 +1,5 @@
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
-import type { ReactElement, ReactNode, Ref } from "react";
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PressArea, Surface, ThemedText, ToneTag } from "@/components/ui";
@@ -21,7 +21,11 @@ interface Props {
 export function SourceCard({ source, open, width, onPress, ref, children }: Props): ReactElement {
   const { t } = useTranslation(["answer", "evidence"]);
   const styles = useStyles();
-  const { number, title, journal, year } = source;
+  const summary = useRef<View>(null);
+  // An animated view keeps the ref that it mounted with, and ours comes only when the card opens.
+  useImperativeHandle<View | null, View | null>(ref, () => summary.current);
+  const { number, title, year } = source;
+  const journal = open ? source.journal : (source.journalAbbreviation ?? source.journal);
   const origin = t(`evidence:origins.${source.origin}`);
   return (
     <Surface
@@ -29,7 +33,7 @@ export function SourceCard({ source, open, width, onPress, ref, children }: Prop
       aria-label={t("sources.name", { number })}
       style={[styles.card, open && styles.open, { width }]}
     >
-      <PressArea ref={ref} onPress={onPress} style={styles.summary}>
+      <PressArea ref={summary} onPress={onPress} style={styles.summary}>
         <View style={styles.tags}>
           <View style={[styles.number, open && styles.openNumber]}>
             <ThemedText variant="label" ink={open ? "onBrand" : "brand"}>
@@ -43,16 +47,20 @@ export function SourceCard({ source, open, width, onPress, ref, children }: Prop
         </ThemedText>
       </PressArea>
       <View style={styles.footer}>
-        <View style={styles.published}>
-          <ThemedText variant="row" ink="neutral" numberOfLines={1} style={styles.journal}>
-            {journal}
+        {open ? (
+          <ThemedText variant="row" ink="neutral" style={styles.published}>
+            {[journal, year].filter(Boolean).join(" · ")}
           </ThemedText>
-          {year !== null && (
-            <ThemedText variant="row" ink="neutral" style={styles.year}>
-              {journal ? `\u00A0· ${year}` : year}
+        ) : (
+          <View style={styles.published}>
+            <ThemedText variant="row" ink="neutral" numberOfLines={1} style={styles.journal}>
+              {journal}
             </ThemedText>
-          )}
-        </View>
+            <ThemedText variant="row" ink="neutral" style={styles.year}>
+              {journal && year ? `\u00A0· ${year}` : year}
+            </ThemedText>
+          </View>
+        )}
         <PressArea
           role="link"
           aria-label={t("sources.openIn", { origin })}

@@ -40,7 +40,7 @@ export function SourceRail({
 }: Props): ReactElement | null {
   const { t } = useTranslation("answer");
   const still = useReducedMotion();
-  const width = Math.min(CARD_WIDTH, useWindowDimensions().width - 2 * GUTTER - GAP);
+  const width = Math.min(CARD_WIDTH, useWindowDimensions().width - 3 * GUTTER);
   const rail = useRef<ScrollView>(null);
   const [position, setPosition] = useState(1);
   const total = sources.length;

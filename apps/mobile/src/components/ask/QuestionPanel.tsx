@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 import { ActionButton, BrandPanel, FieldProblem, GlassInset } from "@/components/ui";
-import { useAskOption } from "@/hooks/useDrafts";
+import { useAskOption, useDraftText } from "@/hooks/useDrafts";
 import { useQuestionForm } from "@/hooks/useQuestionForm";
 import { hero, space, typeScale } from "@/theme";
 import { AskHeading } from "./AskHeading";
@@ -20,14 +20,18 @@ export function QuestionPanel(): ReactElement {
   const [focused, setFocused] = useState(false);
   const [thesisMode, setThesisMode] = useAskOption("thesisMode");
   const [filters] = useAskOption("filters");
-  const { field, button } = useQuestionForm({ thesisMode, filters, followUpOf: null });
+  const field = useDraftText(null);
+  const { problem, button } = useQuestionForm({ thesisMode, filters, followUpOf: null });
   const emergency = emergencyKind(field.value);
 
   return (
     <BrandPanel style={compact ? styles.compactPanel : styles.panel}>
       {/* In the heading's place the advice is above the keyboard, and the field barely moves. */}
       {emergency ? <EmergencyAdvice kind={emergency} /> : <AskHeading compact={compact} />}
-      <GlassInset field style={[styles.field, focused && styles.focused]}>
+      <GlassInset
+        field
+        style={[styles.field, !emergency && styles.roomy, focused && styles.focused]}
+      >
         <TextInput
           multiline
           aria-label={t("field")}
@@ -41,7 +45,7 @@ export function QuestionPanel(): ReactElement {
           onBlur={() => setFocused(false)}
           style={styles.input}
         />
-        <FieldProblem onHero text={field.problem} />
+        <FieldProblem onHero text={problem} />
         <QuestionHints onHero text={field.value} />
       </GlassInset>
       <View style={styles.actions}>
@@ -61,10 +65,12 @@ const styles = StyleSheet.create({
   panel: { gap: space.lg },
   compactPanel: { gap: space.md, padding: space.lg },
   field: { gap: space.xs },
+  roomy: { minHeight: 152 },
   focused: { borderColor: hero.text, boxShadow: `0 0 0 1px ${hero.text}` },
   input: {
     ...typeScale.answer,
-    minHeight: 104,
+    flexGrow: 1,
+    minHeight: 75,
     maxHeight: 154,
     padding: 0,
     color: hero.text,

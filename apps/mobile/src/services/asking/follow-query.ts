@@ -5,15 +5,23 @@ import {
   type Query,
   type QueryEvent,
 } from "@sustento/shared";
-import type { FetchQueryOptions } from "@tanstack/react-query";
+import type { FetchQueryOptions, QueryKey } from "@tanstack/react-query";
 import { BackendUnreachable } from "../backend";
 import { cacheKeys } from "../cache-keys";
 import type { UserSpace } from "../user-space";
 
 /** How far into a query's events the phone has read. */
-interface Position {
+export interface Position {
   lastEventId: number;
   sentences: number;
+  /** The current connection has brought an event. */
+  flowing: boolean;
+}
+
+const START: Position = { lastEventId: 0, sentences: 0, flowing: false };
+
+export function positionKey(id: string | undefined): QueryKey {
+  return ["query-position", id];
 }
 
 /** Reads the phone's copy first. From then on its stream and the history's sync keep it fresh. */
@@ -51,18 +59,15 @@ export async function followQuery(
   signal: AbortSignal,
 ): Promise<Query> {
   const { api, history, queryClient } = space;
-  const positionKey = ["query-position", id];
-  let position = queryClient.getQueryData<Position>(positionKey) ?? {
-    lastEventId: 0,
-    sentences: 0,
-  };
+  let position = queryClient.getQueryData<Position>(positionKey(id)) ?? START;
+  queryClient.setQueryData(positionKey(id), { ...position, flowing: false });
   let query = await queryClient.fetchQuery(savedQueryOptions(space, id));
 
   function onEvent(event: QueryEvent, eventId: number): void {
     if (signal.aborted) return;
     const sentences = position.sentences + (event.event === "sentence" ? 1 : 0);
-    position = { lastEventId: eventId, sentences };
-    queryClient.setQueryData(positionKey, position);
+    position = { lastEventId: eventId, sentences, flowing: true };
+    queryClient.setQueryData(positionKey(id), position);
     if (alreadyHolds(query, event, position)) return;
     query = applyQueryEvent(query, event);
     // A sync may have brought the finished query ahead of its stream.

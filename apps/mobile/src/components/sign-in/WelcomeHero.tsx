@@ -1,0 +1,63 @@
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
+import Quote from "lucide-react-native/icons/quote";
+import Search from "lucide-react-native/icons/search";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { BrandPanel, GlassInset, GlyphBox, Logo, ThemedText } from "@/components/ui";
+import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
+import { useSmallPhone } from "@/hooks/useSmallPhone";
+import { space } from "@/theme";
+import { FormColumn } from "./FormColumn";
+
+const BENEFITS = [
+  { name: "search", icon: Search },
+  { name: "cite", icon: Quote },
+  { name: "export", icon: GraduationCap },
+] as const;
+
+/** Gives way to the form: a small phone drops the benefits, and the keyboard all but the logo. */
+export function WelcomeHero(): ReactElement {
+  const { t } = useTranslation("signIn");
+  const { top } = useSafeAreaInsets();
+  const roomy = !useSmallPhone();
+  const typing = useKeyboardOpen();
+  return (
+    <BrandPanel style={[styles.panel, { paddingTop: Math.max(top, space.md) + space.md }]}>
+      <FormColumn style={styles.column}>
+        <Logo onHero />
+        {!typing && (
+          <ThemedText
+            role="heading"
+            variant={roomy ? "display" : "title"}
+            ink="onHero"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t("welcome.title")}
+          </ThemedText>
+        )}
+        {!typing && roomy && (
+          <GlassInset style={styles.benefits}>
+            {BENEFITS.map(({ name, icon }) => (
+              <View key={name} style={styles.benefit}>
+                <GlyphBox onHero icon={icon} size={28} />
+                <ThemedText variant="bodyMedium" ink="onHero" style={styles.words}>
+                  {t(`welcome.benefits.${name}`)}
+                </ThemedText>
+              </View>
+            ))}
+          </GlassInset>
+        )}
+      </FormColumn>
+    </BrandPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: space.xxl, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  column: { gap: space.lg },
+  benefits: { gap: space.sm },
+  benefit: { flexDirection: "row", alignItems: "center", gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import { useWindowDimensions } from "react-native";
+
+export function useSmallPhone(): boolean {
+  return useWindowDimensions().height < 700;
+}

@@ -86,7 +86,9 @@ describe("the phone's copy", () => {
     const space = phone.launch();
     await space.sync.run();
     expect(await phone.launch("beto").history.read(phone.queries[0].id)).toBeNull();
-    await Promise.all([space.history.save(anAnsweredQuery()), space.close("nothing")]);
+    await space.outbox.add({ kind: "revokeShare", shareId: "AAAAAAAAAAAA" });
+    await Promise.all([space.history.save(anAnsweredQuery()), space.close("unsynced")]);
+    await space.close("nothing");
     await space.history.save(anAnsweredQuery());
     expect([...phone.storage.values.keys()]).toEqual([]);
   });

@@ -39,6 +39,8 @@ export interface Exporter {
   /** Where there is no share sheet, the text is copied instead. */
   shareText(text: string): Promise<"shared" | "copied">;
   shareFile(file: ExportedFile): Promise<void>;
+  /** Removes our copies of shared files, which wait for the other app to read them. */
+  forgetFiles?(): void;
 }
 
 /** Everything outside the app. Only entry points choose what stands behind each. */

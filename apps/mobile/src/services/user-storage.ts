@@ -33,7 +33,6 @@ export function createUserStorage(
 
   // Changes take turns, so that a write retried after making room cannot undo a later one.
   function inTurn(change: () => Promise<void>): Promise<void> {
-    if (closed) return Promise.resolve();
     const turn = lastChange.then(change);
     lastChange = turn.catch(() => undefined);
     return turn;
@@ -81,13 +80,14 @@ export function createUserStorage(
         rooted(key),
         JSON.stringify(value),
       ]);
-      if (texts.length > 0) await inTurn(() => writeMakingRoom(texts));
+      if (!closed && texts.length > 0) await inTurn(() => writeMakingRoom(texts));
     },
-    remove: (unwanted) => inTurn(() => removeNow(unwanted)),
+    async remove(unwanted) {
+      if (!closed) await inTurn(() => removeNow(unwanted));
+    },
     close(keep) {
-      const wipe = inTurn(async () => removeNow((await keys("")).filter((key) => !keep(key))));
       closed = true;
-      return wipe;
+      return inTurn(async () => removeNow((await keys("")).filter((key) => !keep(key))));
     },
   };
 }

@@ -19,6 +19,7 @@ export function createSession(services: Services): StoreApi<Session> {
       const { space } = get();
       set({ space: null, expired });
       await Promise.all([services.tokens.clear(), space?.close(expired ? "unsynced" : "nothing")]);
+      services.exporter.forgetFiles?.();
     }
 
     function enter(credentials: Credentials): void {

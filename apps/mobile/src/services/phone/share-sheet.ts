@@ -1,7 +1,11 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import type { Exporter } from "../services";
+
+function exportsFolder(): Directory {
+  return new Directory(Paths.cache, "exports");
+}
 
 export const shareSheet: Exporter = {
   async shareText(message) {
@@ -9,9 +13,13 @@ export const shareSheet: Exporter = {
     return "shared";
   },
   async shareFile({ name, mimeType, uti, content }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(exportsFolder(), name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+  },
+  forgetFiles() {
+    const folder = exportsFolder();
+    if (folder.exists) folder.delete();
   },
 };

@@ -33,6 +33,11 @@ async function reconnectingOnce<Reply>(send: () => Promise<Reply>): Promise<Repl
   }
 }
 
+/** The client never removes its listener, so each call gets a signal of its own. */
+function endedBy(signal: AbortSignal): { signal: AbortSignal } {
+  return { signal: AbortSignal.any([signal]) };
+}
+
 export function connectModel({
   settings,
   logger,
@@ -64,7 +69,7 @@ export function connectModel({
         response_format: { type: "json_schema", json_schema: { name: prompt.schemaName, schema } },
       } as const;
       try {
-        const reply = await reconnectingOnce(() => completions.create(request, { signal }));
+        const reply = await reconnectingOnce(() => completions.create(request, endedBy(signal)));
         if ("error" in reply && reply.error) throw new ModelError("error_reply");
         logUsage(prompt, reply.usage);
         finishOf(reply.choices[0]?.finish_reason);
@@ -84,7 +89,7 @@ export function connectModel({
         stream_options: { include_usage: true },
       } as const;
       try {
-        const chunks = await reconnectingOnce(() => completions.create(request, { signal }));
+        const chunks = await reconnectingOnce(() => completions.create(request, endedBy(signal)));
         let reason: string | null | undefined;
         let length = 0;
         for await (const chunk of chunks) {

@@ -2,6 +2,9 @@ import { jsonrepair } from "jsonrepair";
 import { z } from "zod";
 import { ModelError } from "./language-model";
 
+// Not any name will do: "unsupported" would turn every verdict round.
+const NEUTRAL_NAME = /^(\d+|results?|answers?|values?|verdicts?|items|terms|claims|output|data)$/i;
+
 /** The JSON in a reply, without the reasoning, preamble and code fence around it. */
 function jsonPart(content: string): string {
   const answer = content.split("</think>").at(-1)?.split("<think>")[0] ?? "";
@@ -16,6 +19,12 @@ function jsonPart(content: string): string {
 function underFirstField(value: unknown, schema: z.ZodType): unknown {
   const [field] = Object.keys(z.toJSONSchema(schema, { io: "input" }).properties ?? {});
   if (!field || typeof value !== "object" || value === null) return value;
+  if (
+    Object.keys(value).some(
+      (name) => !NEUTRAL_NAME.test(name) && !name.toLowerCase().startsWith(field),
+    )
+  )
+    return value;
   const values: unknown[] = Array.isArray(value) ? [value] : Object.values(value);
   return values.length === 1 ? { [field]: values[0] } : value;
 }

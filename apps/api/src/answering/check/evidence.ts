@@ -5,7 +5,6 @@ import { sum, type Match } from "./match-passages";
 import type { ReadSource } from "./read-source";
 
 const MAX_PASSAGES = 3;
-const MAX_LENGTH = 1200;
 /** About one telling concept. */
 const WORTH_ADDING = 0.45;
 
@@ -40,7 +39,7 @@ export function evidenceFrom(
     chosen.push(next);
   }
   const passages = chosen.map(({ passage }) => passage).sort((a, b) => a.start - b.start);
-  const text = passages.map((passage) => passage.text.slice(0, MAX_LENGTH)).join(" ");
+  const text = passages.map((passage) => passage.text).join(" ");
   const titled = `"${titleAsData(source.title.text)}" ${asData(text)}`;
   return `[${source.number}] ${spellOut(titled, source.acronyms)}`;
 }

@@ -8,6 +8,7 @@ import { isAboutSomethingElse } from "./other-subject";
 import { readClaim, sourceStates, type Claim } from "./read-claim";
 import { readSource, type ReadSource } from "./read-source";
 import { isReversed } from "./reversal";
+import { misstatesSignificance } from "./significance";
 
 type Fault = "figures" | "meaning";
 export type Examined = (Sentence & EvidencedClaim) | { dropped: Fault };
@@ -28,11 +29,9 @@ function faultOf(claim: Claim, sources: ReadSource[]): Fault | null {
   const areStated = claim.figures.every((figure) =>
     sources.some((source) => sourceStates(source, figure)),
   );
-  if (!areStated) return "figures";
-  if (sources.every((source) => misplacesFigures(claim, matchPassages(claim, source), source))) {
-    return "figures";
-  }
-  return isAboutSomethingElse(claim, sources) || isReversed(claim, sources) ? "meaning" : null;
+  if (!areStated || misplacesFigures(claim, sources)) return "figures";
+  const faults = [isAboutSomethingElse, misstatesSignificance, isReversed];
+  return faults.some((hasFault) => hasFault(claim, sources)) ? "meaning" : null;
 }
 
 /** All that code can tell of a sentence with valid markers, and what the model needs for the rest. */
@@ -53,7 +52,7 @@ export function examinerOf(papers: Paper[]): (sentence: string) => Examined {
     const cited = sourcesOf(text).map((source) => {
       const claim = readClaim(parts.filter((part) => sourcesOf(part).includes(source)).join(" "));
       const matches = matchPassages(claim, source);
-      const passage = supportingPassage(claim, matches);
+      const passage = supportingPassage(claim, matches, source);
       return { source, matches, passage, isLocated: passage !== null };
     });
     return {

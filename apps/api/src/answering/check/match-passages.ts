@@ -1,8 +1,9 @@
-import { coverage, presence } from "./concepts";
+import { coverage, presence, type Concept } from "./concepts";
 import { amountOf } from "./figures/derived-figures";
-import type { Section } from "./passages";
+import { EFFECT, type Section } from "./passages";
 import { statesFigure, type Claim, type ClaimedFigure } from "./read-claim";
 import type { ReadPassage, ReadSource } from "./read-source";
+import { stancesOf, type Stance } from "./stance";
 
 export interface Match {
   passage: ReadPassage;
@@ -35,14 +36,30 @@ export function isDistinctive(figure: ClaimedFigure): boolean {
   );
 }
 
+/** What the title says goes without saying in a finding, so the rest of a claim counts for more. */
+export function inContext(concept: Concept, source: ReadSource): Concept {
+  const weight = 0.5 + Math.min(concept.weight, 0.5);
+  const isGiven =
+    presence(concept, source.title.stems) === 1 || presence(concept, source.stems) === 0;
+  return { ...concept, weight: isGiven ? weight / 2 : weight };
+}
+
+/** A claim that reports a finding rests on a passage that reports one, best of the same sort. */
+function agreement(claimed: Stance[], passage: ReadPassage): number {
+  if (claimed.length === 0) return 1;
+  const stated = stancesOf(passage.text, "en");
+  if (stated.length === 0) return EFFECT.test(passage.text) ? 0.9 : 0.6;
+  return stated.some((stance) => claimed.includes(stance)) ? 1 : 0.9;
+}
+
 /** A source's passages, closest to the claim first. What few passages hold counts for more. */
 export function matchPassages(claim: Claim, source: ReadSource): Match[] {
   const weights = [
-    ...claim.concepts.map(({ weight }) => 0.5 + Math.min(weight, 0.5)),
+    ...claim.concepts.map((concept) => inContext(concept, source).weight),
     ...claim.figures.map((figure) => (isDistinctive(figure) ? 2.5 : 1)),
   ];
   const found = source.passages.map((passage) => {
-    const figures = claim.figures.filter((figure) => statesFigure(passage, figure, source));
+    const figures = claim.figures.filter((figure) => statesFigure(passage, figure));
     const held = [
       ...claim.concepts.map((concept) => presence(concept, passage.stems) ** 2),
       ...claim.figures.map((figure) => Number(figures.includes(figure))),
@@ -52,21 +69,32 @@ export function matchPassages(claim: Claim, source: ReadSource): Match[] {
   const worth = weights.map(
     (weight, at) => weight / Math.sqrt(Math.max(1, sum(found.map(({ held }) => held[at] ?? 0)))),
   );
+  const stances = stancesOf(claim.text, "es");
   return found
     .map(({ passage, figures, held }) => {
       const points = held.map((share, at) => share * (worth[at] ?? 0));
-      return { passage, figures, points, score: sum(points) * TRUST[passage.section] };
+      const score = sum(points) * TRUST[passage.section] * agreement(stances, passage);
+      return { passage, figures, points, score };
     })
     .sort((a, b) => b.score - a.score || TRUST[b.passage.section] - TRUST[a.passage.section]);
 }
 
 /** The closest passage, unless it holds too little of the claim: a wrong one is worse than none. */
-export function supportingPassage(claim: Claim, matches: Match[]): ReadPassage | null {
+export function supportingPassage(
+  claim: Claim,
+  matches: Match[],
+  source: ReadSource,
+): ReadPassage | null {
   const [best] = matches;
   if (!best?.score) return null;
-  const covered = coverage(claim.concepts, best.passage.stems);
+  const covered = coverage(
+    claim.concepts.map((each) => inContext(each, source)),
+    best.passage.stems,
+  );
   const hasFigure = ({ figures }: Match): boolean => figures.some(isDistinctive);
   if (hasFigure(best)) return covered > 0 || best.figures.length > 1 ? best.passage : null;
-  if (matches.some(hasFigure)) return null;
+  const isPlanOnly =
+    TRUST[best.passage.section] < 0.9 && agreement(stancesOf(claim.text, "es"), best.passage) < 0.9;
+  if (isPlanOnly || matches.some(hasFigure)) return null;
   return covered >= (best.figures.length > 0 ? 0.3 : 0.45) ? best.passage : null;
 }

@@ -1,65 +1,122 @@
-import { stemsOf } from "../glossary/stems";
-import { armsIn } from "./arms";
-import { presence } from "./concepts";
+import { areArmsInOrder, armsIn } from "./arms";
+import { conceptsOf, presence, type Concept } from "./concepts";
+import { isCount } from "./figures/derived-figures";
+import type { Figure } from "./figures/read-figures";
 import { sameFigure } from "./figures/same-figure";
-import { isDistinctive, type Match } from "./match-passages";
-import type { Claim } from "./read-claim";
-import type { ReadSource } from "./read-source";
+import { isDistinctive } from "./match-passages";
+import { statesFigure, type Claim, type ClaimedFigure } from "./read-claim";
+import type { ReadSource, ReadText } from "./read-source";
 
-/** Wordings whose figures need not follow the order of their arms. */
-const REORDERING =
-  /\bfrom\b|^(as )?compared|\bdel? [\d,.]+\D{0,25} al? \d|^(frente|comparad|en comparaci)/i;
+const BETWEEN_ITEMS =
+  /(?:[,;] (?:and )?| (?:and|vs\.?|versus|than|compared (?:with|to)) )(?![^()[\]]{0,200}[)\]])/;
+
+const VERSUS = /\b(frente|vs|versus|contra)\b/;
+const OF_BOTH_ARMS =
+  /\b(a?[rho]r|ratio|risk|riesgo|dif+eren[ct]\w+|reduc[ct]ion|s?md|nnt|ci|ic)\b\D{0,8}$/;
+
+const isAlike = (a: Figure, b: Figure): boolean =>
+  a.role === b.role && a.unit?.kind === b.unit?.kind;
 
 /** Two arms and two results that the passage pairs the other way round. */
-function swapsArms(claim: Claim, { passage, figures }: Match, source: ReadSource): boolean {
-  const ours = armsIn(stemsOf(claim.text), claim.concepts);
-  const theirs = armsIn(stemsOf(passage.text), claim.concepts);
-  const [first, second, ...others] = figures.filter(isDistinctive);
-  if (!first || !second || others.length > 0 || first.unit?.kind !== second.unit?.kind)
+function swapsArms(claim: Claim, figure: ClaimedFigure, passage: ReadText): boolean {
+  const pair = claim.figures.filter((each) => isAlike(each, figure));
+  const between = pair[0]?.after.split(/\d/)[0] ?? "";
+  const isContrast = VERSUS.test(between) || armsIn(between, claim.concepts).length > 0;
+  if (pair.length !== 2 || !isContrast || pair.some(({ before }) => OF_BOTH_ARMS.test(before)))
     return false;
-  if (ours.length !== 2 || theirs.length !== 2 || ours[0] === ours[1]) return false;
-  if (!ours.every((arm) => theirs.includes(arm))) return false;
-  if (REORDERING.test(claim.text) || REORDERING.test(passage.text)) return false;
-  const [a = [], b = []] = [first, second].map((figure) =>
-    passage.figures.flatMap((stated, at) => (sameFigure(figure, stated, source) ? at : [])),
+  const inOrder = areArmsInOrder(claim.text, passage.text, claim.concepts);
+  if (inOrder === null) return false;
+  const [a = [], b = []] = pair.map((each) =>
+    passage.figures.flatMap((stated, at) => (sameFigure(each, stated, passage) ? at : [])),
   );
-  if (a.length !== 1 || b.length !== 1 || a[0] === b[0]) return false;
-  return (ours[0] === theirs[0]) !== Number(a[0]) < Number(b[0]);
+  return (
+    a.length === 1 && b.length === 1 && a[0] !== b[0] && inOrder !== Number(a[0]) < Number(b[0])
+  );
 }
 
-/** Results found only where the claim's outcome is not, while that outcome has results of its own. */
-function borrowsResults(claim: Claim, matches: Match[], source: ReadSource): boolean {
-  const results = claim.figures.filter(
-    (each) => isDistinctive(each) && each.unit?.kind !== "people",
+/** In "4% to A, 19% to B and 1% to C", the 19% given to A. */
+function takesNeighbours(
+  claim: Claim,
+  figure: ClaimedFigure,
+  passage: ReadText,
+  source: ReadSource,
+): boolean {
+  if (/respective/i.test(passage.text)) return false;
+  const parts = passage.text.split(BETWEEN_ITEMS).map(source.read);
+  const items = parts.filter(({ figures }) => figures.some((stated) => isAlike(stated, figure)));
+  const homes = items.filter((item) => statesFigure(item, figure));
+  // An item's first figure is its own, and later ones may compare it with the others.
+  const leads = (home: ReadText): boolean => {
+    const first = home.figures.find((stated) => isAlike(stated, figure));
+    return !!first && sameFigure(figure, first, home) && !OF_BOTH_ARMS.test(first.before);
+  };
+  if (homes.length === 0 || !homes.every(leads)) return false;
+
+  const labelsOf = (item: ReadText, least: number): Concept[] =>
+    claim.concepts.filter(
+      (each) =>
+        each.weight > 0.3 &&
+        presence(each, item.stems) >= least &&
+        !items.every(({ stems }) => presence(each, stems) === 1),
+    );
+  const unclaimed = items.filter(
+    (item) => !claim.figures.some((each) => isAlike(each, figure) && statesFigure(item, each)),
   );
-  const homes = matches.filter(({ figures }) => figures.some((each) => results.includes(each)));
+  const isAnotherArm = ({ text }: ReadText): boolean =>
+    armsIn(text, conceptsOf(text)).length > 0 &&
+    !armsIn(text, claim.concepts).some((arm) => armsIn(claim.text, claim.concepts).includes(arm));
+
+  const namesArm = unclaimed.some((item) => labelsOf(item, 1).some(({ isDrug }) => isDrug));
+  if (namesArm && homes.every(isAnotherArm)) return true;
+  // The first and last items also hold words that belong to them all.
+  const namesItem = unclaimed.some(
+    (item) => items.slice(1, -1).includes(item) && labelsOf(item, 1).length > 0,
+  );
+  return (
+    namesItem &&
+    homes.every((home) => /[a-z]{5}/.test(home.text) && labelsOf(home, 0.5).length === 0)
+  );
+}
+
+/** A result from a passage without the claim's outcome, while that outcome has results of its own. */
+function borrowsResult(
+  claim: Claim,
+  figure: ClaimedFigure,
+  passage: ReadText,
+  source: ReadSource,
+): boolean {
+  if (!isDistinctive(figure) || isCount(figure)) return false;
   const outcomes = claim.concepts.filter(
     (each) =>
-      !each.isReport &&
       each.weight > 0.3 &&
-      each.weight < 1 &&
-      presence(each, source.title.stems) < 1,
+      !each.isDrug &&
+      presence(each, source.title.stems) < 1 &&
+      presence(each, source.stems) === 1,
   );
-  const held = ({ passage }: Match, least: number): number =>
-    outcomes.filter((outcome) => presence(outcome, passage.stems) >= least).length;
-  if (homes.length === 0 || outcomes.length === 0 || homes.some((home) => held(home, 0.5) > 0))
+  if (outcomes.length === 0 || outcomes.some((each) => presence(each, passage.stems) > 0))
     return false;
-  return matches.some(
-    (match) =>
-      match.passage.section === "results" &&
-      held(match, 1) === outcomes.length &&
-      results.every(({ unit }) =>
-        match.passage.figures.some(
-          (own) => own.role === "quantity" && own.unit?.kind === unit?.kind,
-        ),
-      ),
+  return source.passages.some(
+    (other) =>
+      other.section === "results" &&
+      outcomes.every((each) => presence(each, other.stems) === 1) &&
+      other.figures.some((stated) => isAlike(stated, figure)) &&
+      !claim.figures.some((each) => isDistinctive(each) && statesFigure(other, each)),
   );
 }
 
-/** Whether the source has the claim's figures, but plainly for another arm or outcome. */
-export function misplacesFigures(claim: Claim, matches: Match[], source: ReadSource): boolean {
-  const [best] = matches;
-  return (
-    (best !== undefined && swapsArms(claim, best, source)) || borrowsResults(claim, matches, source)
-  );
+/** Whether the sources have one of the claim's figures only for another arm or outcome. */
+export function misplacesFigures(claim: Claim, sources: ReadSource[]): boolean {
+  return claim.figures.some((figure) => {
+    if (figure.role !== "quantity") return false;
+    const verdicts = sources.flatMap((source) =>
+      [source.title, ...source.passages]
+        .filter((passage) => statesFigure(passage, figure))
+        .map((passage) =>
+          [swapsArms, takesNeighbours, borrowsResult].some((errs) =>
+            errs(claim, figure, passage, source),
+          ),
+        ),
+    );
+    return verdicts.length > 0 && verdicts.every(Boolean);
+  });
 }

@@ -33,7 +33,7 @@ export function readClaim(sentence: string): Claim {
   const figures = readFigures(text, "es")
     .map((figure, at, all) => {
       const [part, whole] = figure.before.endsWith("de cada ") ? all.slice(at - 1) : all.slice(at);
-      const share = part?.after.includes(" de cada ") ? shareOf(part, whole) : null;
+      const share = part && /^( [a-z]+)? de cada /.test(part.after) ? shareOf(part, whole) : null;
       return { ...figure, share: share && { ...share, bound: "about" as const } };
     })
     .filter(({ role }) => role !== "name" && role !== "level")
@@ -41,16 +41,12 @@ export function readClaim(sentence: string): Claim {
   return { text, concepts: conceptsOf(text), figures };
 }
 
-export function statesFigure(
-  passage: ReadText,
-  figure: ClaimedFigure,
-  source: ReadSource,
-): boolean {
+export function statesFigure(passage: ReadText, figure: ClaimedFigure): boolean {
   return [figure, figure.share].some(
     (claimed) =>
       claimed &&
       [...passage.figures, ...derivedFigures(claimed, passage.text, passage.figures)].some(
-        (stated) => sameFigure(claimed, stated, source),
+        (stated) => sameFigure(claimed, stated, passage),
       ),
   );
 }
@@ -58,5 +54,5 @@ export function statesFigure(
 /** A title is the source's own word too, and so is the year that the model was told. */
 export function sourceStates(source: ReadSource, figure: ClaimedFigure): boolean {
   if (!figure.unit && amountOf(figure) === source.year) return true;
-  return [source.title, ...source.passages].some((part) => statesFigure(part, figure, source));
+  return [source.title, ...source.passages].some((part) => statesFigure(part, figure));
 }

@@ -2,11 +2,11 @@ import { foldText, type Paper } from "@sustento/shared";
 import { stemsOf } from "../glossary/stems";
 import { acronymsOf, spellOut } from "./acronyms";
 import { readFigures, type Figure } from "./figures/read-figures";
-import { unitName, type AbstractFacts } from "./figures/same-figure";
+import { unitName, type Implied } from "./figures/same-figure";
 import { measureAt } from "./figures/units";
-import { splitPassages, type Passage } from "./passages";
+import { MAX_ABSTRACT_LENGTH, splitPassages, type Passage } from "./passages";
 
-export interface ReadText {
+export interface ReadText extends Implied {
   text: string;
   stems: string[];
   figures: Figure[];
@@ -15,7 +15,7 @@ export interface ReadText {
 export type ReadPassage = Passage & ReadText;
 
 /** A paper, taken apart once for all the claims that cite it. */
-export interface ReadSource extends AbstractFacts {
+export interface ReadSource {
   number: number;
   year: number | null;
   title: ReadText;
@@ -24,6 +24,8 @@ export interface ReadSource extends AbstractFacts {
   text: string;
   stems: string[];
   acronyms: Map<string, string>;
+  /** Reads a part of one of its passages. */
+  read(words: string): ReadText;
 }
 
 function unitsNamedIn(text: string): string[] {
@@ -35,12 +37,16 @@ function unitsNamedIn(text: string): string[] {
 }
 
 export function readSource(paper: Paper, number: number): ReadSource {
-  const text = `${paper.title}\n${paper.abstract ?? ""}`;
+  const text = `${paper.title}\n${paper.abstract ?? ""}`.slice(0, MAX_ABSTRACT_LENGTH);
   const acronyms = acronymsOf(text);
+  const units = unitsNamedIn(text).filter((name) => !/time|percent/.test(name));
+  const timesADay = readFigures(text, "en").flatMap((figure) => figure.timesADay ?? []);
   const read = (words: string): ReadText => ({
     text: words,
     stems: stemsOf(spellOut(words, acronyms)),
     figures: readFigures(words, "en"),
+    units: [...units, ...unitsNamedIn(words)],
+    timesADay,
   });
   const title = read(paper.title);
   const passages = splitPassages(paper.abstract ?? "").map((each) => ({
@@ -56,7 +62,6 @@ export function readSource(paper: Paper, number: number): ReadSource {
     text,
     acronyms,
     stems: [...new Set(parts.flatMap(({ stems }) => stems))],
-    units: unitsNamedIn(text),
-    timesADay: parts.flatMap(({ figures }) => figures.flatMap(({ timesADay }) => timesADay ?? [])),
+    read,
   };
 }

@@ -1,88 +1,85 @@
-import { stemsOf } from "../glossary/stems";
-import { spellOut } from "./acronyms";
-import { armsIn } from "./arms";
-import { conceptsOf, coverage, presence, type Concept } from "./concepts";
-import type { Claim } from "./read-claim";
-import type { ReadSource } from "./read-source";
-import { stancesOf, type Stance } from "./stance";
+import { areArmsInOrder, armsIn } from "./arms";
+import { coverage, presence, type Concept } from "./concepts";
+import { inContext, isDistinctive } from "./match-passages";
+import { readClaim, statesFigure, type Claim } from "./read-claim";
+import type { ReadSource, ReadText } from "./read-source";
+import { clausesOf, stancesOf, type Stance } from "./stance";
 
-const SPANISH_BREAK =
-  /;(?![^()]*\))|,? (?:pero|aunque|mientras que) |,? (?=sin \p{L}+r )|, y | y (?=no )/u;
-const ENGLISH_BREAK =
-  /;(?![^()[\]]{0,200}[)\]])|,? (?:but|whereas|while|although|though|despite) |, and |,? (?=without |with no )/;
-const OPPOSITE: Record<Stance, Stance | null> = {
-  down: "up",
-  up: "down",
-  better: "worse",
-  worse: "better",
-  none: null,
-};
+const OPPOSITES = ["down up", "up down", "better worse", "worse better"];
 const SIGNIFICANT = /\bsignificant|\bp ?(?:< ?0?[.·]0|= ?0?[.·]0[0-4])/i;
-/** How much of a claim a clause must hold to be about the same thing. */
-const SAME_MATTER = 0.6;
+const COMPARES = /\b(than|superior to|inferior to)\b/;
+/** How much of a claim a finding must hold to be about the same thing. */
+const SAME_MATTER = 0.55;
 
-interface Clause {
-  text: string;
-  stems: string[];
+interface Finding extends ReadText {
   stances: Stance[];
-  isConclusion: boolean;
 }
 
-function findingsOf(source: ReadSource): Clause[] {
+function findingsOf(source: ReadSource): Finding[] {
   return source.passages
     .filter(({ section }) => ["results", "conclusions", "unlabelled"].includes(section))
-    .flatMap(({ text, section }) =>
-      text.split(ENGLISH_BREAK).map((clause) => ({
-        text: clause,
-        stems: stemsOf(spellOut(clause, source.acronyms)),
-        stances: stancesOf(clause, "en"),
-        isConclusion: section === "conclusions",
-      })),
-    );
+    .flatMap(({ text }) => clausesOf(text, "en"))
+    .map((text) => ({ ...source.read(text), stances: stancesOf(text, "en") }));
 }
 
-function contradicts(finding: Clause, claimed: Stance[], isSameWayRound: boolean): boolean {
-  const [ours, theirs] = [claimed[0], finding.stances[0]];
-  if (!ours || !theirs || ours === theirs) return false;
-  if (theirs === "none") return true;
+function contradicts(finding: Finding, clause: string, concepts: Concept[]): boolean {
+  const [ours = "", theirs = ""] = [stancesOf(clause, "es"), finding.stances].map((each) =>
+    each.join(),
+  );
+  if (theirs === "none") return ours !== "none";
   // A difference that is not called significant may rightly be reported as none.
-  if (ours === "none") return SIGNIFICANT.test(finding.text) || finding.isConclusion;
-  const isPlain = claimed.length === 1 && finding.stances.length === 1;
-  return isPlain && isSameWayRound && OPPOSITE[ours] === theirs;
+  if (ours === "none")
+    return SIGNIFICANT.test(finding.text) && !/\b(both|all|each)\b/i.test(finding.text);
+
+  // "Lower with A than with B" agrees with "higher with B than with A".
+  const inOrder = areArmsInOrder(clause, finding.text, concepts);
+  if (ours === theirs) return inOrder === false && ours !== "some" && COMPARES.test(finding.text);
+  const [ourArm, theirArm] = [clause, finding.text].map((text) => armsIn(text, concepts)[0]);
+  const isOneSided = !theirArm && ourArm !== "control" && !COMPARES.test(finding.text);
+  return (
+    OPPOSITES.includes(`${ours} ${theirs}`) && (inOrder ?? (ourArm === theirArm || isOneSided))
+  );
 }
 
-function isClauseReversed(clause: string, findings: Clause[]): boolean {
-  const claimed = stancesOf(clause, "es");
-  if (claimed.length === 0) return false;
+function sourceContradicts(source: ReadSource, clause: string): boolean {
+  const findings = findingsOf(source);
+  const { concepts, figures } = readClaim(clause);
   // The drug and the disease are all over an abstract: the outcome tells its findings apart.
-  const subjects = conceptsOf(clause)
+  const subjects = concepts
     .filter(({ isReport, weight }) => !isReport && weight > 0.1)
-    .map((concept): Concept => {
+    .map((concept) => {
       const mentions = findings.filter(({ stems }) => presence(concept, stems) === 1).length;
-      return { ...concept, weight: 1 / Math.sqrt(Math.max(1, mentions)) };
+      return { ...concept, weight: inContext(concept, source).weight / Math.sqrt(mentions || 1) };
     });
-  const scores = findings.map(({ stems }) => coverage(subjects, stems));
-  const best = Math.max(...scores);
-  if (subjects.length < 2 || best < SAME_MATTER) return false;
+  const closeness = ({ stems }: Finding): number => coverage(subjects, stems);
+  const against = findings.filter(
+    (each) => each.stances.length > 0 && contradicts(each, clause, concepts),
+  );
+  const [closest] = against.toSorted((a, b) => closeness(b) - closeness(a));
+  if (!closest || closeness(closest) < SAME_MATTER) return false;
 
-  const arms = conceptsOf(clause);
-  const [ourFirst] = armsIn(stemsOf(clause), arms);
-  const rivals = findings.filter(
-    ({ stances }, at) =>
-      scores[at] === best || (stances.length > 0 && (scores[at] ?? 0) >= best * 0.75),
+  // A finding that shares only the title's words with the claim may be about any outcome.
+  const shared = subjects.filter((each) => presence(each, closest.stems) > 0);
+  const isOnlyTitle = shared.every(
+    (each) => presence(each, source.title.stems) >= presence(each, closest.stems),
   );
-  const stated = rivals.filter(({ stances }) => stances.length > 0);
-  return (
-    stated.some((finding) => coverage(subjects, finding.stems) === best) &&
-    // "Lower with A than with B" agrees with "higher with B than with A".
-    stated.every((finding) =>
-      contradicts(finding, claimed, armsIn(finding.stems, arms)[0] === ourFirst),
-    )
-  );
+  if (isOnlyTitle && shared.length < subjects.length) return false;
+
+  const mayBeMeant = (finding: Finding): boolean =>
+    figures.some((figure) => isDistinctive(figure) && statesFigure(finding, figure)) ||
+    closeness(finding) >= closeness(closest) * (finding.stances.length > 0 ? 0.7 : 1) ||
+    (finding.stances.join() === stancesOf(clause, "es").join() &&
+      subjects.some(
+        (each) => !each.isDrug && !shared.includes(each) && presence(each, finding.stems) === 1,
+      ));
+  return !findings.some((each) => !against.includes(each) && mayBeMeant(each));
 }
 
 /** Whether every finding that a clause of the claim is clearly about says the opposite of it. */
 export function isReversed(claim: Claim, sources: ReadSource[]): boolean {
-  const findings = sources.flatMap(findingsOf);
-  return claim.text.split(SPANISH_BREAK).some((clause) => isClauseReversed(clause, findings));
+  return clausesOf(claim.text, "es").some(
+    (clause) =>
+      stancesOf(clause, "es").length > 0 &&
+      sources.every((source) => sourceContradicts(source, clause)),
+  );
 }

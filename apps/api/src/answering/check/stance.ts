@@ -2,7 +2,8 @@ import { foldText } from "@sustento/shared";
 import type { Language } from "./figures/number-words";
 import { anyOf } from "./word-list";
 
-export type Stance = "none" | "down" | "up" | "better" | "worse";
+/** `some` is an effect whose direction is not said. */
+export type Stance = "none" | "some" | "down" | "up" | "better" | "worse";
 
 const words = (patterns: string): RegExp => new RegExp(`\\b${anyOf(patterns)}\\b`);
 
@@ -11,24 +12,26 @@ const CUES: Record<Language, Record<Stance | "doubt", RegExp>> = {
     doubt: words(
       `inciert[oa] insuficiente inferioridad no_(?:fue|es|resulto)_inferior no_(?:esta_claro|se_sabe|solo) tendencia`,
     ),
-    none: words(`(?:no|tampoco|ni)_(?:se_)?(?:hubo|hay|fue|fueron|es|son|tuvo|tiene|[a-z]+(?:aron|ieron|ujo|ujeron)|reduce|aument[oa]|mejor[oa]|disminuy[oe]|asoci[oa]|mostro|demostro|observo|hallo|encontro|difirio|cambio|modifico|altero|afecto|acorto|previno|alcanzo|logro|supero)
+    none: words(`(?:no|tampoco|ni)_(?:se_)?(?:hubo|hay|fue|fueron|es|son|t(?:uvo|iene|uvieron)_(?:un_)?(?:efecto|impacto)|(?!tuv|present|necesit|requir|recib)[a-z]+(?:aron|ieron|ujo|ujeron)|reduce|aument[oa]|mejor[oa]|disminuy[oe]|asoci[oa]|mostro|demostro|observo|hallo|encontro|difirio|cambio|modifico|altero|afecto|acorto|previno|alcanzo|logro|supero)
       no_significativ[oa]s? sin_(?:diferencias?|cambios?|efecto|beneficio|significacion|aumentar|reducir|afectar)
-      similar(?:es)? comparables? parecid[oa]s? equivalentes? igual(?:es)? tan_[a-z]+_como ningun[oa]?`),
+      similar(?:es)? comparables? parecid[oa]s? equivalentes? igual(?:es)? tan_[a-z]+_como ningun[oa]?_(?:efecto|diferencia|beneficio|cambio|de)`),
     down: words(`redu(?:jo|jeron|cen?|ccion|cciones) disminu(?:yo|yeron|yen?|cion) bajaron descen(?:so|dio) acort(?:o|aron|a)
+      previno previnieron previenen?
       (?<!al_)menos(?!_del?_\\d) menor(?:es)?(?!_(?:de|a)_\\d) mas_(?:baj|cort)[oa]s?`),
     up: words(`aument(?:o|aron|an?) increment(?:o|aron|an?) elev(?:o|aron|a) subio prolong(?:o|aron)
       (?<!(?:adultos?|personas|depresion|depresivo|cirugia|sangrado|hemorragia|cardiovasculares)_)mayor(?:es)?(?!_(?:de|a)_\\d)
-      mas_(?:alt[oa]s?|larg[oa]s?|frecuentes?|comun(?:es)?) (?:hubo|causo|produjo|tuvo|tuvieron|con)_mas(?!_de)`),
+      mas_(?:alt[oa]s?|larg[oa]s?|frecuentes?|comun(?:es)?) (?:hubo|caus[oa]|produjo|provoco|tuvo|tuvieron|presentaron|con|de|a)_mas(?!_de)`),
     better: words(
       "mejor(?:o|aron|an?|ia|es)? superior(?:es)? mas_(?:efica(?:z|ces)|efectiv[oa]s?)",
     ),
     worse: words("empeor(?:o|aron|an?) peor(?:es)?"),
+    some: words("significativ(?:[oa]s?|amente) alivi(?:o|aron) se_asoci(?:o|aron)"),
   },
   en: {
     doubt:
       words(`whether uncertain unclear insufficient non-?inferior(?:ity)? not_(?:inferior|only) trend tended
       hypothesi[sz]ed? aim(?:ed|s)? to_(?:determine|assess|evaluate|compare|investigate|examine)`),
-    none: words(`no not neither nor none non-?significant(?:ly)? insignificant similar(?:ly)? comparable equivalent
+    none: words(`(?<!(?:versus|vs\\.?|compared_(?:to|with)|than|or)_(?:the_)?)no not neither nor none non-?significant(?:ly)? insignificant similar(?:ly(?!,))? comparable equivalent
       equal(?:ly)? same unchanged unaffected failed_to as_effective without_(?:an?y?_)?(?:significant|[a-z]+ing)`),
     down: words(`reduc(?:e[ds]?|ing|tions?) decreas(?:e[ds]?|ing) lower(?:ed|s|ing)? less(?!_than_[\\d.]) fewer fell
       declin(?:e[ds]?|ing) shorte(?:r|ned|ns) smaller diminished dropped attenuated prevent(?:ed|s)? protective`),
@@ -36,6 +39,7 @@ const CUES: Record<Language, Record<Stance | "doubt", RegExp>> = {
       longer larger prolonged excess`),
     better: words("improv(?:e[ds]?|ing|ements?) better superior more_effective"),
     worse: words("worse(?:ned|ning)? poorer deteriorat(?:ed|ion)"),
+    some: words("significant(?:ly)? associated effective relieved"),
   },
 };
 const DIRECTIONS = ["down", "up", "better", "worse"] as const;
@@ -45,6 +49,18 @@ export function stancesOf(clause: string, language: Language): Stance[] {
   const cues = CUES[language];
   const text = foldText(clause.replace(/\bbajó/g, "redujo"));
   if (cues.doubt.test(text)) return [];
-  if (cues.none.test(text)) return ["none"];
-  return DIRECTIONS.filter((direction) => cues[direction].test(text));
+  // In "significantly better than those not treated", the negation is not the finding's.
+  const denial = cues.none.exec(text);
+  if (denial) return /significa/.test(text.slice(0, denial.index)) ? [] : ["none"];
+  const directions = DIRECTIONS.filter((direction) => cues[direction].test(text));
+  return directions.length === 0 && cues.some.test(text) ? ["some"] : directions;
+}
+
+const CLAUSE_BREAK: Record<Language, RegExp> = {
+  es: /;(?![^()]*\))|,? (?:pero|aunque|mientras que) |,? (?=sin \p{L}+r )|, y | y (?=no |a ningun)/u,
+  en: /;(?![^()[\]]{0,200}[)\]])|,? (?:but|whereas|while|although|though|despite) |,? (?=without |with no |and (?:no|did not|there) )/,
+};
+
+export function clausesOf(sentence: string, language: Language): string[] {
+  return sentence.split(CLAUSE_BREAK[language]);
 }

@@ -1,3 +1,4 @@
+import { stancesOf } from "../stance";
 import type { Figure } from "./read-figures";
 
 const PERCENT = { kind: "percent", size: 1 };
@@ -34,19 +35,23 @@ export function derivedFigures(claimed: Figure, passage: string, figures: Figure
     const total = arms.reduce((sum, arm) => sum + amountOf(arm), 0);
     return arms.length > 1 ? [worth(total, claimed)] : [];
   }
+  const percents = quantities.filter(({ unit }) => unit?.kind === "percent");
+  if (claimed.unit?.kind === "times") return withNext(percents, (a, b) => Math.max(a / b, b / a));
   if (claimed.unit?.kind !== "percent") return [];
-  if (claimed.after.startsWith(" punto")) {
-    const percents = quantities.filter(({ unit }) => unit?.kind === "percent");
-    return withNext(percents, (a, b) => Math.abs(a - b));
-  }
+  if (claimed.after.startsWith(" punto")) return withNext(percents, (a, b) => Math.abs(a - b));
+  const isHalved = claimed.before.endsWith("a ~") || claimed.after.startsWith(" % que");
+  const halves = isHalved ? withNext(percents, (a, b) => 100 * Math.min(a / b, b / a)) : [];
   const decimals = quantities.filter((each) => !each.unit && each.values[0]?.decimals);
-  const asPercent = RATIO.test(passage)
-    ? decimals.map((ratio) => worth(100 * Math.abs(1 - amountOf(ratio)), ratio, PERCENT))
-    : decimals.flatMap((each) =>
-        amountOf(each) < 1 ? worth(100 * amountOf(each), each, PERCENT) : [],
-      );
+  // A ratio of 0.8 is 20 % less, and not 20 % more.
+  const said = stancesOf(`${claimed.before}${claimed.after.slice(0, 12)}`, "es").join();
+  const ratios = decimals.filter((ratio) => said !== (amountOf(ratio) < 1 ? "up" : "down"));
+  const fractions = RATIO.test(passage)
+    ? ratios.map((ratio) => Math.abs(1 - amountOf(ratio)))
+    : decimals.map(amountOf).filter((amount) => amount < 1);
+  const asPercent = fractions.map((fraction) => worth(100 * fraction, claimed));
   return [
     ...asPercent,
+    ...halves,
     ...quantities.flatMap((part, at) => shareOf(part, quantities[at + 1]) ?? []),
   ];
 }

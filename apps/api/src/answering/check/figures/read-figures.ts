@@ -14,6 +14,8 @@ export interface Figure extends Measure {
   bound: "about" | "above" | "below" | null;
   /** `name` is the 19 of COVID-19, and `level` the 95 of a confidence interval. */
   role: "quantity" | "name" | "level" | "p" | "frequency";
+  /** Its unit is the next figure's, as in "5 vs 10 mg", which may be a misreading. */
+  sharesUnit: boolean;
   /** The text on either side, folded. */
   before: string;
   after: string;
@@ -21,7 +23,7 @@ export interface Figure extends Measure {
 
 const REWRITES: Record<Language, [RegExp, string][]> = {
   es: [
-    [/\b(?:la )?mitad\b/g, "~50 %"],
+    [/\b(?:la )?mitad\b(?! del? (?:embarazo|gestacion|seguimiento))/g, "~50 %"],
     [/\bel doble\b|\bduplic(?:o|a|aron|an)\b/g, "~2 veces"],
     [/\bel triple\b|\btriplic(?:o|a|aron|an)\b/g, "~3 veces"],
     [/\binterdiari[oa]s?|\bdias alternos/g, "cada 2 dias"],
@@ -46,7 +48,7 @@ const REWRITES: Record<Language, [RegExp, string][]> = {
 const FRACTION = /\b([123])[ -](?:(terci|third)|cuart|quarter)o?s?\b/g;
 const NUMBER = /(?<![\d.,])[1-9]\d{0,2}(?: \d{3})+(?!\d)|\d+(?:[.,]\d+)*|(?<![\w)])\.\d+/g;
 const SCALE = /^ (?:(mil|thousand)|(mill(?:on|ones|ion))|billion)\b/;
-const CONTEXT = 40;
+const CONTEXT = 80;
 
 const BOUNDS = Object.entries({
   above:
@@ -57,11 +59,14 @@ const BOUNDS = Object.entries({
   bound: bound as Figure["bound"],
   pattern: new RegExp(`${anyOf(words)} ?(?:(?:un|el|los|las) )?~?$`),
 }));
-const NAMED = /(?:[a-z]{2}-?|\b[a-wyz]|\b(?:tipo|type|fase|phase|grado|grade|estadio|stage) )$/;
+const NAMED =
+  /(?:[a-z]{2}-?|\b[a-wyz]|\b(?:tipo|type|fase|phase|grado|grade|estadio|stage|grupo|group) )$/;
+const P_VALUE =
+  /\bp\b(?:[ -]values?| for \w+)? ?(?:[=<>≤≥] ?|(?:de|of|or|less than|menor \w+) ){1,3}$/;
 const INTERVAL = /\b(?:ic|ci|confianza|confidence|credib)/;
 /** What may stand between figures that share the last one's unit, as in "5 vs 10 mg". */
 const SHARES_UNIT =
-  /^[ ,(-]*(?:a|to|y|and|o|or|vs\.?|versus|frente a|compared (?:with|to)|±|\+\/-)? ?-?$/;
+  /^[ ,-]*(?:a|to|y|and|o|or|vs\.?|versus|frente a|compared (?:with|to)|±|\+\/-)? ?-?$/;
 
 function valuesOf(written: string, language: Language): Value[] {
   const grouped = /^[1-9]\d{0,2}([., ])\d{3}(?:\1\d{3})*(?=$|[.,]\d{1,2}$)/.exec(written);
@@ -82,12 +87,7 @@ function valuesOf(written: string, language: Language): Value[] {
 function roleOf(written: string, before: string, after: string): Figure["role"] {
   const isLevel = INTERVAL.test(before.slice(-16)) || INTERVAL.test(after.slice(0, 14));
   if (/^9[059]$/.test(written) && isLevel && /^ ?(%|per|:)/.test(after)) return "level";
-  if (
-    /\bp(?:[ -]values?| for \w+)?[ (]?(?:[=<>≤≥] ?|de |of |(?:less than|menor \w+) |or ){1,3}$/.test(
-      before,
-    )
-  )
-    return "p";
+  if (P_VALUE.test(before)) return "p";
   return NAMED.test(before) ? "name" : "quantity";
 }
 
@@ -100,6 +100,7 @@ function frequencyFigure({ timesADay }: Frequency): Figure {
     per: null,
     timesADay,
     bound: null,
+    sharesUnit: false,
     before: "",
     after: "",
   };
@@ -150,7 +151,7 @@ export function readFigures(sentence: string, language: Language): Figure[] {
       decimals: decimals - digits,
     }));
     const bound = BOUNDS.find(({ pattern }) => pattern.test(before))?.bound ?? null;
-    figures.push({ values, bound, role, unit, per, timesADay, before, after });
+    figures.push({ values, bound, role, unit, per, timesADay, sharesUnit: shares, before, after });
     nextStart = index;
   }
   const stated = frequencies.filter(({ isCounted }) => isCounted || language === "en");

@@ -2,6 +2,9 @@ import type { Figure, Value } from "./read-figures";
 
 const DOSES = ["mass", "volume", "activity", "amount"];
 
+const COUNTED_THINGS =
+  /^ (?!versus|tras|mientras|menos|unidades|units|puntos|whereas|plus)[a-z]{3,}[^s ]s\b/;
+
 const isNear = (a: number, b: number, share: number): boolean =>
   Math.abs(a - b) <= share * Math.abs(b) + 1e-9;
 
@@ -25,11 +28,13 @@ function sameValue({ amount, decimals }: Value, stated: number, claimed: Figure)
 /** What a stated amount is multiplied by to be in the claim's unit; null when they differ in kind. */
 function conversion(claimed: Figure, stated: Figure, units: string[]): number | null {
   const [ours, theirs] = [claimed.unit, stated.unit];
-  if (!ours) return 1;
+  const mayBeCount = !theirs || theirs.kind === "people" || stated.sharesUnit;
+  if (!ours) return mayBeCount || !COUNTED_THINGS.test(claimed.after) ? 1 : null;
+  if (ours.kind === "people") return mayBeCount ? 1 : null;
   if (!theirs) {
     // An abstract often names a unit once and then gives bare numbers.
-    const isBare = ours.kind === "people" || ours.kind === "times";
-    return isBare || units.includes(unitName(claimed)) ? 1 : null;
+    const isImplied = units.includes(unitName(claimed)) && !COUNTED_THINGS.test(stated.after);
+    return isImplied || ours.kind === "times" ? 1 : null;
   }
   if (ours.kind !== theirs.kind) return null;
   if (claimed.per?.kind === stated.per?.kind) {
@@ -42,24 +47,25 @@ export function unitName({ unit, per }: Pick<Figure, "unit" | "per">): string {
   return `${unit?.size} ${unit?.kind} per ${per?.size} ${per?.kind}`;
 }
 
-export interface AbstractFacts {
-  /** The `unitName` of every unit that the abstract names. */
+/** What a passage leaves unsaid beside a number, having said it elsewhere. */
+export interface Implied {
+  /** As `unitName` gives them. */
   units: string[];
   timesADay: number[];
 }
 
 /** Whether a claim's figure is the one that an abstract states, however either writes it. */
-export function sameFigure(claimed: Figure, stated: Figure, facts: AbstractFacts): boolean {
+export function sameFigure(claimed: Figure, stated: Figure, implied: Implied): boolean {
   const isApart = (role: Figure["role"]): boolean => role !== "quantity" && role !== "name";
   if ((isApart(claimed.role) || isApart(stated.role)) && claimed.role !== stated.role) return false;
-  let factor = conversion(claimed, stated, facts.units);
+  let factor = conversion(claimed, stated, implied.units);
   if (factor === null) return false;
 
   if (claimed.timesADay && DOSES.includes(claimed.unit?.kind ?? "")) {
     // 500 mg twice a day is 1000 mg a day, and not 500.
     if (claimed.timesADay === 1 && (stated.timesADay ?? 0) > 1) factor *= stated.timesADay ?? 1;
     else {
-      const schedules = stated.timesADay ? [stated.timesADay] : facts.timesADay;
+      const schedules = stated.timesADay ? [stated.timesADay] : implied.timesADay;
       if (!schedules.some((times) => isNear(times, claimed.timesADay ?? 0, 0.1))) return false;
     }
   }

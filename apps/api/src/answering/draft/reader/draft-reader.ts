@@ -3,12 +3,7 @@ import { citedNumbers } from "../../check/cited-numbers";
 import { isSpanish } from "../../check/language";
 import { endsInAbbreviation, endsInCapitalLetter } from "./abbreviations";
 import { plainText } from "./plain-text";
-import {
-  isLabel,
-  soundsLikeReasoning,
-  startsReferenceList,
-  startsSkippedLine,
-} from "./segment-kind";
+import { isLabel, soundsLikeReasoning, endsAnswer, startsSkippedLine } from "./segment-kind";
 import { MAX_SENTENCE_LENGTH, SentenceSplitter, type Segment } from "./sentence-splitter";
 import { TagFilter } from "./tag-filter";
 
@@ -73,7 +68,7 @@ export class DraftReader {
     if (!this.hasReleased && (opensInEnglish || soundsLikeReasoning(text))) this.held ??= [];
     this.hasContent = true;
 
-    if (startsReferenceList(text)) this.skipping = "rest";
+    if (endsAnswer(text)) this.skipping = "rest";
     else if (segment.startsLine) this.skipping = startsSkippedLine(text) ? "line" : null;
     if (this.skipping || isLabel(segment, text)) return;
 

@@ -15,8 +15,9 @@ const DELIBERATION = new RegExp(
       creo_que`)}\\b`,
 );
 
-export function startsReferenceList(text: string): boolean {
-  return REFERENCES_LABEL.test(foldText(text));
+/** A reference list begins, or the model says that the sources hold no answer. */
+export function endsAnswer(text: string): boolean {
+  return REFERENCES_LABEL.test(foldText(text)) || /^sin respuesta(:|\.?$)/i.test(text);
 }
 
 /** A heading, or an entry of a reference list: nothing on its line is part of the answer. */

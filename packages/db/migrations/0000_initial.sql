@@ -78,6 +78,11 @@ CREATE TABLE "entitlements" (
 	"product_id" text NOT NULL,
 	"active" boolean NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
+	"sandbox" boolean DEFAULT false NOT NULL,
+	"replaced" boolean DEFAULT false NOT NULL,
+	"period_started_at" timestamp with time zone,
+	"stated_at" timestamp with time zone,
+	"next_check_at" timestamp with time zone,
 	CONSTRAINT "entitlements_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
 );
 --> statement-breakpoint
@@ -237,6 +242,7 @@ CREATE INDEX "platform_identities_user_id_index" ON "platform_identities" USING 
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "entitlements_next_check_at_index" ON "entitlements" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "answer_reports_user_id_index" ON "answer_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "deleted_queries_user_id_revision_index" ON "deleted_queries" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_running_query_per_user" ON "queries" USING btree ("user_id") WHERE status in ('searching', 'drafting');--> statement-breakpoint

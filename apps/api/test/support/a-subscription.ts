@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { entitlements } from "@sustento/db";
+import { PRO_PRODUCT_ID } from "@sustento/shared";
 
 /** A row that makes the user Pro. */
 export function aSubscription(userId: string): typeof entitlements.$inferInsert {
@@ -7,7 +8,7 @@ export function aSubscription(userId: string): typeof entitlements.$inferInsert 
     store: "apple",
     purchaseId: randomUUID(),
     userId,
-    productId: "pro",
+    productId: PRO_PRODUCT_ID,
     active: true,
     expiresAt: new Date("2100-01-01"),
   };

@@ -1,8 +1,9 @@
 import type { Filters, Origin, Paper } from "@sustento/shared";
-import type { Services } from "../services";
-import { planSearch } from "./plan/plan-search";
+import { withClassMembers } from "./plan/concept";
+import { planSearch, type Planner } from "./plan/plan-search";
 import { rankPapers } from "./rank/rank-papers";
-import { requiredConcepts } from "./search/rounds";
+import type { Searcher } from "./search/ask-databases";
+import { shownTerms } from "./search/rounds";
 import { searchLiterature } from "./search/search-literature";
 
 export interface Inquiry {
@@ -21,19 +22,20 @@ export interface Findings {
 }
 
 export async function findSources(
-  services: Pick<Services, "settings" | "logger" | "model" | "literature">,
+  services: Planner & Searcher,
   inquiry: Inquiry,
   signal: AbortSignal,
 ): Promise<Findings> {
   const plan = await planSearch(services, inquiry, signal);
-  const { concepts, restatement } = plan;
+  const { restatement } = plan;
+  const concepts = plan.concepts.map(withClassMembers);
   if (concepts.length === 0) {
     return { papers: [], searchTerms: [], restatement, unavailableOrigins: [] };
   }
   const found = await searchLiterature(services, { concepts, filters: inquiry.filters }, signal);
   return {
-    papers: rankPapers(found.candidates, plan),
-    searchTerms: requiredConcepts(concepts).map((concept) => concept.terms),
+    papers: rankPapers(found.candidates, { ...plan, concepts }),
+    searchTerms: shownTerms(plan.concepts),
     restatement,
     unavailableOrigins: found.unavailableOrigins,
   };

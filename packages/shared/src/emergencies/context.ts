@@ -1,17 +1,17 @@
 import { anyOf } from "./phrases";
 
 const RELATIVE =
-  "(hij|herman|abuel|espos|sobrin|niet|prim|amig|vecin|suegr|cunad|companer|enamorad|novi|nin|chibol|viej|ti|alumn|ahijad)(it)?[oa]s?|beb*|wawa|mam[ai]*|pap[ai]*|madre|padre|padrastro|marido|mujer|senora|pareja|ex|conviviente|pata|causa|familiar|paciente|nen[ea]|pequen*";
+  "(hij|herman|abuel|espos|sobrin|niet|prim|amig|vecin|suegr|cunad|companer|enamorad|novi|nin|chibol|viej|ti|alumn|ahijad)(it)?[oa]s?|beb*|wawa|mam[ai]*|pap[ai]*|madre|padre|padrastro|marido|mujer|senora|pareja|ex|conviviente|pata|causa|familiar|paciente|nen[ea]|abue|yerno|nuera|hijastr[oa]|madrina|padrino|compadre|comadre|jef[ea]|roommate|inquilin[oa]|pequen*";
 const PATIENT =
-  "paciente|pcte|pte|px|varon|mujer|hombre|senora?|nin[oa]|lactante|bebe|rn|recien nacido|neonato|gestante|embarazada|puerpera|adolescente|joven|chic[oa]|ancian[oa]|adulto mayor|obrero|agricultor|trabajador|turista|motociclista|persona|menor";
+  "paciente|pcte|pte|px|varon|mujer|hombre|senora?|nin[oa]|lactante|bebe|rn|recien nacido|neonato|gestante|embarazada|puerpera|primigesta|multipara|nulipara|escolar|preescolar|prematuro|masculino|femenina|adulto|diabetic[oa]|cirrotic[oa]|asmatic[oa]|post ?operad[oa]|minero|adolescente|joven|chic[oa]|ancian[oa]|adulto mayor|obrero|agricultor|trabajador|turista|motociclista|persona|menor";
 
 /** The writer, or someone with them. */
 export const SOMEONE_CLOSE = anyOf(
   `(mi|mis|nuestr[oa]) (${RELATIVE})`,
   "una? (amig|vecin|companer)[oa]",
-  "(tengo|tenemos)(?! (una duda|una pregunta|que|examen|expo*|clase|un trabajo))",
-  "(estoy|toy)(?! (haciendo (mi|una?)|estudiando|buscando|investigando|revisando|preparando|leyendo|escribiendo))",
-  "siento|me (duele|arde|aprieta|falta|tome|he|cai|corte|queme|mordio|pico|dio|sale|esta|llego|llega|traen|trajeron)|se me",
+  "(tengo|tenemos)(?! (una duda|una pregunta|que|examen|expo*|clase|un trabajo|miedo de que|curiosidad))",
+  "(estoy|toy)(?! (haciendo (mi|una?)|estudiando|rotando|repasando|buscando|investigando|revisando|preparando|leyendo|escribiendo))",
+  "quiero (morir*|matarme|suicidarme)|siento|me (duele|arde|aprieta|falta|tome|he|cai|corte|queme|mordio|pico|dio|sale|esta|llego|llega|traen|trajeron)|se me",
 );
 
 /** One patient, as a case note or a bystander presents them. */
@@ -19,28 +19,33 @@ export const A_CASE = anyOf(
   `(?<=^ )((doc*|dra?|hola|colega) )?(una? |el |la )?(${PATIENT})`,
   `(${PATIENT}) (de )?# ?(a|anos|anitos|meses|dias|semanas|sem|ss)`,
   `(llega|llego|ingresa|ingreso|acude|traen|trajeron|hay|encontre|encontramos) ~ (${PATIENT})`,
-  "alguien|l[oa] (encontr*|traen|trajeron)",
+  "(?<!si )alguien|l[oa] (encontr*|traen|trajeron|sacamos)|se le (hincho|esta|puso|cerro|paro|fue|bajo|subio)|le (pusieron|dieron|inyectaron|dio|cayo)",
 );
 
+/** Told of someone who goes unnamed: "se cayó y no se levanta". */
+export const BEFALLS = anyOf("(?<=^ )(se|me|le|esta|no|tiene|sigue)|se le|se ha");
+
 export const RIGHT_NOW = anyOf(
-  "ahorita|ahora|en este momento|acaba(n|mos)? de|acabo de|recien(?! nacid)|de (repente|pronto|la nada)",
+  "ahorita|ahora|en este momento|acaba(n|mos)? de|acabo de|recien(?! nacid)|de (repente|pronto|la nada|un momento a otro)",
   "hace ~ (min|minutos?|horas?|h|rato|ratito)",
   "(que|q) (mas )?(l[eoa] )?(hago|hacemos|ago|doy|damos|pongo|paso ya)|que (puedo|debo) hacer|a donde (l[oa] llevo|voy)",
-  "(?<=^ )(urgente|ayuda|emergencia)|(urgente|ayuda|rapido)(?= $)|es urgente|ayuda por ?fa*|necesito ayuda|ayudenme|auxilio|socorro",
+  "(?<=^ )(urgente|ayuda|emergencia)|(urgente|ayuda|rapido)(?= $)|es urgente|ayuda por ?fa*|necesito ayuda|ayudenme|auxilio|socorro|(puedo|podemos|puede) esperar|(la|lo) (refiero|llevo)",
 );
 
 export const STUDY = anyOf(
-  "tesis|monografia|examen de|enam|exposicion de|seminario|caso clinico|estudios?|articulos?|papers?|literatura|bibliografia|evidencia|ensayos?|meta ?analisis|revision|guias?|consenso",
+  "tesis|monografia|examen de|enam|exposicion de|seminario|charla|clase de|curso de|simulacros?|caso clinico|estudios?|articulos?|papers?|literatura|bibliografia|evidencia|ensayos?|meta ?analisis|revision|guias?|consenso",
   "prevalencia|incidencia|epidemiologia|tasas?|frecuencia de|factores|fisiopatologia|mecanismos?|etiologia|definicion|clasificacion|criterios|escalas?|pronostico|predictor*|mortalidad|sobrevida|supervivencia|secuelas",
   "eficacia|efectividad|sensibilidad|especificidad|utilidad|versus|vs|diferencias?|diferencial|asociacion|relacion entre|prevencion|prevenir|tamizaje|reducen?|aumentan? el riesgo|riesgo de|primera linea|de eleccion",
   "en (los |las )?(pacientes|adultos|ninos|lactantes|gestantes|adolescentes|mujeres|personas|ancianos|neonatos|estudiantes|pediatria)",
-  "(?<=^ )(manejo|tratamiento|abordaje|protocolo|algoritmo|causas|signos|sintomas|complicaciones|indicaciones|que es|que significa|por que|cual(es)? (es|son)|como se|cuando se)",
+  "(?<=^ )(manejo|tratamiento|abordaje|protocolo|algoritmo|causas|signos|sintomas|complicaciones|indicaciones|que es|que significa|por que|cual(es)? (es|son)(?! (la|el) (forma|manera|metodo))|como se|cuando se)",
 );
 
 export const LONG_AGO_OR_SUPPOSED = anyOf(
-  "(?<!desde )hace ~ (anos?|mes|meses|semanas)|(ano|mes|semana) pasad[oa]|antecedentes? de|historia de|cuando era|de (nin[oa]|joven)",
+  "(?<!desde )hace ~ (anos?|mes|meses|semanas)|(ano|mes|semana) pasad[oa]|antecedentes? de|historia de|cuando era|murio de|fallecio|de (nin[oa]|joven)",
   "ya (esta bien|estoy bien|se recupero|paso)|(ahora|actualmente|ya) (esta )?estable|de alta|rehabilitacion",
-  "si algun[a]? (dia|vez)|en caso de|por si|como (evitar|evito|reconocer|reconozco)",
+  `si (alguien|una? (${PATIENT}))`,
+  "post (infarto|iam|acv|ictus)|(infarto|iam|acv|ictus) (previo|antiguo)|secuelas?|viene a control|en consultorio|asintomatic[oa]",
+  "si alguna? (dia|vez)|en caso de|por si|como (evitar|evito|reconocer|reconozco)",
 );
 
 export const DENIED = anyOf(

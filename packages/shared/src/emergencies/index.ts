@@ -1,4 +1,13 @@
-import { A_CASE, DENIED, LONG_AGO_OR_SUPPOSED, RIGHT_NOW, SOMEONE_CLOSE, STUDY } from "./context";
+import { soundsAlarming } from "./clues";
+import {
+  A_CASE,
+  BEFALLS,
+  DENIED,
+  LONG_AGO_OR_SUPPOSED,
+  RIGHT_NOW,
+  SOMEONE_CLOSE,
+  STUDY,
+} from "./context";
 import { MEDICAL } from "./medical";
 import { asSpoken, type Signs } from "./phrases";
 import { SELF_HARM } from "./self-harm";
@@ -29,5 +38,7 @@ export function emergencyKind(question: string): EmergencyKind | null {
     ([, { happening, named }]) =>
       (mayBeHappening && happening.test(text)) || (isToldOfSomeone && named.test(text)),
   );
-  return found?.[0] ?? null;
+  if (found) return found[0];
+  const hasSubject = isToldOfSomeone || (!isDistant && BEFALLS.test(text));
+  return hasSubject && soundsAlarming(text, /[¿?]/.test(question)) ? "medical" : null;
 }

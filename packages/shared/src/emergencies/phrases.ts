@@ -22,6 +22,7 @@ export function asSpoken(question: string): string {
 /**
  * Matches any of these whole phrases, written without accents. Besides the usual groups,
  * `*` is the rest of a word, `#` a number and `~` up to four words in between.
+ * Letters are respelled by sound, so a phrase must hold no range of letters.
  */
 export function anyOf(...phrases: string[]): RegExp {
   const pattern = bySound(phrases.join("|"))

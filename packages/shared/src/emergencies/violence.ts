@@ -1,17 +1,27 @@
 import { anyOf, type Signs } from "./phrases";
 
 const AGGRESSOR =
-  "(espos[oa]|marido|pareja|ex|conviviente|enamorad[oa]|novi[oa]|papa|padre|padrastro|mama|madrastra|tio|hermano|vecino|hombre|jefe|profesor|alguien)";
-const VICTIM = "(me|nos|l[eoa]s?)";
+  "(espos[oa]|marido|pareja|ex|conviviente|enamorad[oa]|novi[oa]|papas?|padres?|padrastro|mama|madre|madrastra|tio|primo|abuelo|cunado|suegr[oa]|hermano|vecino|hombre|senor|tipo|jefe|profesor|alguien)";
+const VICTIM = "(?<! se )(me|nos|l[eoa]s?)";
+const IS_OR_WILL =
+  "(han?|estan?|quieren?|quiso|acaban? de|volvio a|trato de|intento|van? a|sigue|empezo a|amenaz[ao] con)";
+const ASSAULT =
+  "((peg|golpe|maltrat|ahorc|estrangul|asfixi|pate|amenaz|encerr|viol|manose|forz|arrastr|cachete|chanc|masacr)(an?|o|aba|ado|ando|ar)|agred(e|io|ido|iendo)|matando|matar|encierra|fuerza a|persigue|persiguiendo|acosa)";
+const BLOWS =
+  "(dio|dado|tiro|metio|agarro a) ~ (punet*|patadas?|golpes|golpiza|paliza|cachetad*|correazos)";
+const NO_ILLNESS =
+  "(?! (la|el|de|una?) (aborto|parto|gripe|covid|tos|resfrio|varicela|infeccion|herpes))";
 
 export const VIOLENCE: Signs = {
   happening: anyOf(
-    `${AGGRESSOR} ~ (peg(a|o|ado|ando)|golpe(a|o|ado|ando)|maltrata*|ahorc(o|ar*)|estrangul*|pateo|amenaz(a|o|ado|ando)(?! con [a-z]{3,9}rse)|encerr(o|ada)|viol(a|o|ado)|abus(a|o|ado|ando)|agredio)(?<! se (ha )?[a-z]{4,9})(?! (la|el) (gripe|covid|tos|resfrio))`,
-    `${VICTIM} estan? (pegando|golpeando|amenazando|persiguiendo|violando|maltratando)|${VICTIM} (quieren?|intento|amenaz[ao] con) matar*|${AGGRESSOR} ~ (va a matar(me)?|matarme)(?<! se va a matar)|amenaz[ao] de muerte`,
-    "violaron|me (violo|han violado|pegaron|golpearon|drogaron|secuestraron)|(fui|sido|acaba de ser) (violad|abusad|agredid)[oa]|acaban? de (violar*|pegarme|golpearme)|abus(o|aron|ando|a) (sexualmente )?de (mi|ella)|(oblig|forz)[ao] a tener (relaciones|sexo)|me tienen? encerrad[oa]|toc(a|o|aron) (sus|mis) partes",
-    "apunalaron|acuchillaron|balearon|(me|le) dispararon",
+    `${AGGRESSOR} ~ ~ ${VICTIM} (${IS_OR_WILL} )?(${ASSAULT}|${BLOWS})${NO_ILLNESS}`,
+    `${AGGRESSOR} (${IS_OR_WILL} )?(${ASSAULT} a|abus(a|o|ado|ando) de (mi|su|ella|el|la nina)|(matar|pegar|golpear|violar|ahorcar)(me|la|nos)|(me|la) toca(ba)?)`,
+    `${AGGRESSOR} ~ (saco|tiene|agarro) una? (cuchillo|machete|pistola|arma)(?! clavad)|${AGGRESSOR} (esta|se puso|llego) ~ violent[oa]`,
+    `(me|nos) ${IS_OR_WILL} ${ASSAULT}(?<! (esta matando|va a matar))|estan ${ASSAULT} al?|(me|nos) (pegan|golpean|maltratan|pegaron|golpearon|drogaron|secuestraron)`,
+    "violaron|(fui|sido|acaba de ser) (violad|abusad|agredid)[oa]|acaban? de (violar*|pegarme|golpearme)|abus(o|aron|ando|a) (sexualmente )?de (mi|ella)|(oblig|forz)[ao] a tener (relaciones|sexo)|toc(a|o|aron) (sus|mis) partes",
+    "(me|la) tienen? encerrad[oa]|amenaz[ao] de muerte|miedo de que me (mate|pegue)|apunalaron|acuchillaron|balearon|(me|le) dispararon",
   ),
   named: anyOf(
-    "violad[oa]|violacion|(abuso|agresion) sexual|tocamientos|victima de violencia|(golpead|agredid)[oa] por su|sufro (de )?(violencia|maltrato)",
+    "violad[oa]|violacion|(abuso|agresion) sexual|tocamientos|victima de violencia|(golpead|agredid)[oa] por su|sufr[oe] (de )?(violencia|maltrato)",
   ),
 };

@@ -10,20 +10,29 @@ const ORDINARY = setOf(lists.ordinary);
 const SURNAME_SHAPE =
   /^(?:hua|cc|ll?anq|quisp|choque|puma|jh)[a-z]{3}|[a-z]{3}(?:[gq]u|nd|[lnrv])ez$/;
 const MEDICAL_SHAPE =
-  /..(?:[ai]d[oa]s?|ic[oa]s?|ntes?|ndo|os[oa]|iv[oa]|ari[oa]|dora?|[cs]ion|itis|osis|emia|patia|pata|oma|dad|mente|madurez)$/;
+  /..(?:[ai]d[oa]s?|[^r]ic[oa]s?|[at]ric[oa]s?|ntes?|ndo|os[oa]|iv[oa]|ari[oa]|dora?|[cs]ion|itis|osis|emia|patia|pata|oma|dad|mente|madurez)$/;
 
 const TITLE =
   /\b(?:sra?|srta|dra?|lic|don|dona|se llama|me llamo|de nombre|(?:mi|su) nombre es|apellid[oa]s?|nombres? ?:|iniciales)[ .:]{0,3}$/;
 const PERSON =
-  /\b(?:paciente|pa?cte|pte|px|pac|usuari[oa]|senor(?:a|ita)?|nin[oa]|bebe|menor|lactante|rn|gestante|puerpera|varon|mujer|joven|hij(?:it)?[oa]|mama|papa|madre|padre|espos[oa]|abuel(?:it)?[oa]|herman[oa]|ti[oa]|prim[oa]|sobrin[oa]|niet[oa]|suegr[oa]|amig[oa]|vecin[oa]|soy|caso de|atendi a)(?: llamad[oa])?[ .:,("“]{1,3}$/;
+  /\b(?:paciente|pa?cte|pte|px|pac|usuari[oa]|senor(?:a|ita)?|(?:el|la) doctora?|nin[oa]|bebe|menor|lactante|rn|gestante|puerpera|varon|mujer|joven|hij(?:it)?[oa]|(?<!de )mama|papa|madre|padre|espos[oa]|abuel(?:it)?[oa]|herman[oa]|ti[oa]|prim[oa]|sobrin[oa]|niet[oa]|suegr[oa]|amig[oa]|vecin[oa]|soy|caso de|atendi a)(?: llamad[oa])?[ .:,("“]{1,3}$/;
 const CASE_DETAIL =
   /^[ ,()]{0,3}(?:(?:de |tiene )?\d{1,3} ?(?:anos|a\b|meses)|(?:con )?(?:dni|hc|cama)\b)/;
 const EPONYM_BEFORE =
   /\b(?:(?:sindrome|sd|enfermedad|mal|signo|escala|criterios?|maniobra|prueba|test|score|puntaje|indice|clasificacion|tecnica|metodo|formula|regla|triada|fractura|linfoma|sarcoma|tumor|virus|estudio|ensayo|hospital|clinica|universidad|instituto)(?: de)?|san|santa|villa) $/;
 const EPONYM_AFTER = /^ (?:et al|y col|score|modificad)/;
 const JOINT = /^(?:[ -]| {2}| (?:de|del|de la|de los|[a-z]\.) )$/;
+/** A form's field: `PACIENTE: APELLIDO APELLIDO, NOMBRE`. */
+const NAME_FIELD =
+  /\b((?:paciente|pa?cte|pte|nombres?(?: completo)?|apellidos?|usuari[oa]) ?: ?)[a-z]{2,20}(?:,? [a-z]{1,20}){0,6}/g;
+const INITIALS =
+  /\b((?:[Pp]aciente|PACIENTE|[Ii]niciales|Sra?\.?):? )(?:[A-Z]\. ?){1,3}[A-Z]\b\.?/g;
+const PARTICLE = /^(?:de|del|la|los)$/;
 const CONTEXT = 32;
 const LONGEST_NAME = 5;
+
+const isListed = (word: string): boolean => NAMES.has(word) || NAMES_AND_WORDS.has(word);
+const looksMedical = (word: string): boolean => !isListed(word) && MEDICAL_SHAPE.test(word);
 
 interface Word extends Span {
   isName: boolean;
@@ -36,14 +45,15 @@ function candidateRuns(text: string, folded: string): Word[][] {
   const runs: Word[][] = [];
   let previousEnd = 0;
   for (const { 0: word, index: start } of folded.matchAll(/[a-z0-9]+/g)) {
-    const isListed = NAMES.has(word) || NAMES_AND_WORDS.has(word);
     const end = start + word.length;
     const isCapitalised = /^[A-ZÀ-Þ][a-zß-ÿ]+$/.test(text.slice(start, end));
-    const isTerm = !isListed && !isCapitalised && MEDICAL_SHAPE.test(word.slice(-12));
+    const isTerm = !isCapitalised && looksMedical(word);
     if (ORDINARY.has(word) || isTerm || word.length < 3 || /\d/.test(word)) continue;
     if (runs.length === 0 || !JOINT.test(folded.slice(previousEnd, start))) runs.push([]);
     const isName = NAMES.has(word) || SURNAME_SHAPE.test(word);
-    runs.at(-1)?.push({ start, end, isName, isNameOrWord: isName || isListed, isCapitalised });
+    runs
+      .at(-1)
+      ?.push({ start, end, isName, isNameOrWord: isName || isListed(word), isCapitalised });
     previousEnd = end;
   }
   return runs;
@@ -99,13 +109,35 @@ function namelikeParts(run: Word[]): Word[][] {
   return parts.filter((part) => part.length > 0);
 }
 
+/** A field holds a name up to its first ordinary word, unless it opens like a diagnosis. */
+function namesInFields(folded: string): Span[] {
+  return Array.from(folded.matchAll(NAME_FIELD)).flatMap(({ 0: field, 1: label = "", index }) => {
+    const start = index + label.length;
+    let end = start;
+    for (const { 0: word, index: at } of field.slice(label.length).matchAll(/[a-z]+/g)) {
+      if (at > 0 && PARTICLE.test(word)) continue;
+      if (ORDINARY.has(word) || (at === 0 && looksMedical(word))) break;
+      end = start + at + word.length;
+    }
+    return end > start ? [{ start, end }] : [];
+  });
+}
+
+function initials(text: string): Span[] {
+  return Array.from(text.matchAll(INITIALS), ({ 0: whole, 1: label = "", index }) => ({
+    start: index + label.length,
+    end: index + whole.length,
+  }));
+}
+
 /** People's names, told from eponyms by common Peruvian names and by how case notes are written. */
 export function findNames(text: string, folded: string): Span[] {
-  return candidateRuns(text, folded)
+  const inProse = candidateRuns(text, folded)
     .flatMap((run) =>
       sitsWhereANameGoes(run, folded)
         ? [run]
         : namelikeParts(run).filter((part) => readsAsAName(part, folded)),
     )
     .map(spanOf);
+  return [...inProse, ...namesInFields(folded), ...initials(text)];
 }

@@ -1,11 +1,14 @@
 import { foldText } from "@sustento/shared";
 import { cognateOf } from "./cognates";
-import { isLink, isStopWord, lookUp, type Meaning } from "./entries";
+import { isLink, isStopWord, lookUp } from "./entries";
 import { wordsOf } from "./stems";
+import type { Meaning } from "./subjects";
 
 export interface Term extends Meaning {
   /** As it was typed. */
   spanish: string;
+  /** The term just before it, which an adjective describes. */
+  follows?: Meaning;
 }
 
 export interface Reading {
@@ -21,6 +24,7 @@ interface Word {
   start: number;
 }
 
+const SOMEONE = /•|\b(?:mi|sra?|senora?|tiene|\d+ ?(?:a|anos))\b/;
 const LONGEST_PHRASE = 6;
 const CLAUSE_BREAK = /[,;:?!¿¡()•\n]|\.(?!\d)(?<!\b\p{L}\.)/u;
 
@@ -46,15 +50,17 @@ function longestPhrase(words: Word[], context: string[]): [Word[], Meaning] | un
 export function readTerms(text: string): Reading {
   const context = wordsOf(text);
   const hasLowerCase = text !== text.toUpperCase();
+  const namesSomeone = SOMEONE.test(foldText(text));
   const terms = new Map<string, Term>();
   const unknownWords: string[] = [];
 
   function readAlone(word: Word): [Word[], Meaning | undefined] {
     // "LES" is lupus and "les" a pronoun.
     const isAbbreviation = hasLowerCase && /^[A-Z]{2,}$/.test(word.typed);
-    const isFiller = isStopWord(word.folded) || /^(\d+|.)$/.test(word.folded);
+    const isFiller = isStopWord(word.folded) || /^(\d|.$)/.test(word.folded);
     if (isFiller && !isAbbreviation) return [[word], undefined];
-    const meaning = lookUp([word.folded], context) ?? cognateOf(word.folded);
+    const mayBeAName = namesSomeone || word.typed !== word.typed.toLowerCase();
+    const meaning = lookUp([word.folded], context) ?? cognateOf(word.folded, mayBeAName);
     if (!meaning && !isFiller) unknownWords.push(word.typed);
     return [[word], meaning];
   }
@@ -62,6 +68,7 @@ export function readTerms(text: string): Reading {
   for (const clause of text.split(CLAUSE_BREAK)) {
     const words = wordsIn(clause);
     let end = 0;
+    let follows: Meaning | undefined;
     for (const [index, word] of words.entries()) {
       if (word.start < end) continue;
       const [phrase, meaning] =
@@ -69,8 +76,9 @@ export function readTerms(text: string): Reading {
       end = Math.max(...phrase.map(({ start, typed }) => start + typed.length));
       const name = meaning?.english[0];
       if (name && !terms.has(name)) {
-        terms.set(name, { ...meaning, spanish: clause.slice(word.start, end) });
+        terms.set(name, { ...meaning, spanish: clause.slice(word.start, end), follows });
       }
+      follows = meaning;
     }
   }
   return { terms: [...terms.values()], unknownWords };

@@ -24,7 +24,7 @@ export interface Asked {
 }
 
 export function askModel(
-  model: LanguageModel,
+  model: Pick<LanguageModel, "json">,
   { question, earlierQuestion }: Asked,
   terms: Term[],
   signal: AbortSignal,

@@ -1,16 +1,52 @@
-export interface Concept {
+import drugClasses from "../glossary/data/drug-classes.json";
+import { stemsOf } from "../glossary/stems";
+import type { Standing } from "../glossary/subjects";
+
+export interface Concept extends Standing {
   /** English synonyms. */
   terms: string[];
-  /** How much a paper's relevance depends on it, from 0 to 1. */
-  weight: number;
 }
 
 /** A drug, condition, procedure or symptom: enough to be what a question is about. */
-export const isTopic = ({ weight }: { weight: number }): boolean => weight >= 0.6;
+export const isTopic = ({ weight }: Standing): boolean => weight >= 0.6;
 
 /** A topic, population or outcome. Lesser words, such as "efficacy", only order the results. */
-export const narrowsSearch = ({ weight }: { weight: number }): boolean => weight >= 0.4;
+export const narrowsSearch = ({ weight }: Standing): boolean => weight >= 0.4;
 
-export function heaviestFirst<Item extends { weight: number }>(items: Item[]): Item[] {
+export function heaviestFirst<Item extends Standing>(items: Item[]): Item[] {
   return items.toSorted((a, b) => b.weight - a.weight);
+}
+
+/** Whether one of `wholes` has every word of one of `parts`. */
+export function holds(wholes: string[], parts: string[]): boolean {
+  return wholes
+    .map(stemsOf)
+    .some((whole) => parts.some((part) => stemsOf(part).every((stem) => whole.includes(stem))));
+}
+
+/** The sides of a question: its interventions together, its problems together, and each other topic. */
+export function facetsOf(concepts: Concept[]): Concept[][] {
+  const facets = new Map<unknown, Concept[]>();
+  for (const concept of concepts.filter(isTopic)) {
+    const key = concept.role ?? concept;
+    facets.set(key, [...(facets.get(key) ?? []), concept]);
+  }
+  return [...facets.values()];
+}
+
+/** Heaviest first, except that a list of drugs never crowds out the disease that they are for. */
+export function byImportance(concepts: Concept[]): Concept[] {
+  const sorted = heaviestFirst(concepts);
+  const leaders = facetsOf(sorted)
+    .slice(0, 2)
+    .flatMap((facet) => facet.slice(0, 1));
+  return [...new Set([...leaders, ...sorted])];
+}
+
+const MEMBERS = new Map<string, string>(Object.entries(drugClasses));
+
+/** A trial of sertraline may never say "SSRI", so a class is also sought by its usual drugs. */
+export function withClassMembers(concept: Concept): Concept {
+  const members = concept.terms.flatMap((term) => MEMBERS.get(term)?.split("|") ?? []);
+  return { ...concept, terms: [...new Set([...concept.terms, ...members])] };
 }

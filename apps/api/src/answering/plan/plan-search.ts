@@ -1,12 +1,14 @@
 import { maskIdentifiers } from "@sustento/shared";
+import type { LanguageModel } from "../../model/language-model";
 import type { Services } from "../../services";
 import { AnswerFailure } from "../answer-failure";
 import { readTerms, type Reading } from "../glossary/read-terms";
 import { askModel, type Asked, type ModelPlan } from "./ask-model";
-import { combinePlans, glossaryPlan } from "./combine-plans";
-import type { Concept } from "./concept";
+import { combinePlans } from "./combine-plans";
+import { isTopic, type Concept } from "./concept";
+import { glossaryPlan } from "./glossary-plan";
 import { acceptRestatement, restateInCode } from "./restate";
-import { privateWords, screenTerm } from "./screen-terms";
+import { screenTerms } from "./screen-terms";
 
 export interface SearchPlan {
   /** Most important first; empty when the question is not about health. */
@@ -16,7 +18,9 @@ export interface SearchPlan {
   restatement: string | null;
 }
 
-type Planner = Pick<Services, "settings" | "logger" | "model">;
+export interface Planner extends Pick<Services, "settings" | "logger"> {
+  model: Pick<LanguageModel, "json">;
+}
 
 /** Null when the model fails or is slow and the glossary can stand in for it. */
 async function consultModel(
@@ -49,12 +53,10 @@ function chooseConcepts(reply: ModelPlan | null, reading: Reading, typed: string
   if (!reply) return glossaryPlan(reading);
   if (reply.concepts.length === 0) {
     // "Off topic" is believed unless the question is mostly medical words.
-    return reading.terms.length > reading.unknownWords.length ? glossaryPlan(reading) : [];
+    const { terms, unknownWords } = reading;
+    return terms.some(isTopic) && terms.length > unknownWords.length ? glossaryPlan(reading) : [];
   }
-  const secrets = privateWords(typed);
-  const proposed = reply.concepts
-    .map((synonyms) => synonyms.flatMap((term) => screenTerm(term, typed, secrets)))
-    .filter((synonyms) => synonyms.length > 0);
+  const proposed = screenTerms(reply.concepts, typed);
   return proposed.length > 0 ? combinePlans(proposed, reading) : glossaryPlan(reading);
 }
 

@@ -1,8 +1,16 @@
-import { cleanText, maskIdentifiers, QUESTION_LENGTH, questionSchema } from "@sustento/shared";
+import {
+  cleanText,
+  foldText,
+  maskIdentifiers,
+  QUESTION_LENGTH,
+  questionSchema,
+} from "@sustento/shared";
 import { readTerms, type Term } from "../glossary/read-terms";
-import { isTopic, narrowsSearch } from "./concept";
+import { heaviestFirst, isTopic, narrowsSearch } from "./concept";
 
 const MOST_CARRIED = 4;
+const SWAPS = /^\W*y (?:en|para|el|la|los|las)\b(?!.*\b(?:riesgo|interac|junto|combina))/;
+const ENGLISH = /\b(?:the|does|what|is|of|for|with)\b/i;
 
 const subjectsOf = (text: string): Term[] => readTerms(text).terms.filter(narrowsSearch);
 
@@ -15,8 +23,12 @@ const isAmong = (terms: Term[], { english }: Term): boolean =>
  */
 export function restateInCode(question: string, earlierQuestion: string): string {
   const own = subjectsOf(question);
-  const carried = subjectsOf(earlierQuestion).filter((term) => !isAmong(own, term));
-  const lead = carried
+  // "¿Y el naproxeno?" changes the drug; "¿es mejor que el naproxeno?" needs both.
+  const swapped = SWAPS.test(foldText(question)) ? own.flatMap(({ role }) => role ?? []) : [];
+  const carried = subjectsOf(earlierQuestion).filter(
+    (term) => !isAmong(own, term) && !swapped.some((role) => role === term.role),
+  );
+  const lead = heaviestFirst(carried)
     .slice(0, MOST_CARRIED)
     .map((term) => term.spanish)
     .join(", ");
@@ -30,6 +42,7 @@ export function acceptRestatement(proposed: string, question: string, ours: stri
   const terms = subjectsOf(text);
   const isSound =
     questionSchema.safeParse(text).success &&
+    !ENGLISH.test(text) &&
     subjectsOf(question).every((term) => isAmong(terms, term)) &&
     (terms.some(isTopic) || !subjectsOf(ours).some(isTopic));
   return isSound ? text : ours;

@@ -1,45 +1,40 @@
-import { maskIdentifiers } from "@sustento/shared";
 import { isStopWord, lookUpEnglish } from "../glossary/entries";
 import { readTerms } from "../glossary/read-terms";
-import { wordsOf } from "../glossary/stems";
+import { stemsOf, wordsOf } from "../glossary/stems";
+import { privateWords } from "./private-words";
 
 const MOST_WORDS = 6;
 const LONGEST_TERM = 60;
-const NOT_A_TERM = /[¿?¡!@•]|\d{4}|\d{2,}\D\d{2,}\D\d/;
-const SPANISH_GRAMMAR = /\b(el|la|los|las|del|en|con|para|por|que|una|es|se|mi|y)\s/;
-const EPONYM_LEAD =
-  "(?:s[ií]ndrome|enfermedad|signo|escala|criterios?|maniobra|prueba|test|score|[ií]ndice|clasificaci[oó]n|t[eé]cnica|m[eé]todo|estudio|ensayo)(?: del?)? ";
+const NOT_A_TERM = /[¿?¡!@•]|\d{4}|\d\d\D\d\d\D\d|\d.year/;
+const SPANISH_GRAMMAR = /\b(?:el|la|los|las|del|en|con|para|por|que|una|es|se|mi)\s|\s(?:de|y)\s/;
 
-/** Words of the question that may be someone's: the masked ones, and unexplained proper nouns. */
-export function privateWords(question: string): Set<string> {
-  const masked = maskIdentifiers(question);
-  const shown = new Set(wordsOf(masked));
-  const properNouns = readTerms(masked).unknownWords.filter(
-    (word) => /^\p{Lu}\p{Ll}+$/u.test(word) && !new RegExp(EPONYM_LEAD + word, "i").test(masked),
-  );
-  return new Set([
-    ...wordsOf(question).filter((word) => !shown.has(word) && !isStopWord(word)),
-    ...properNouns.flatMap(wordsOf),
-  ]);
-}
-
-/** A model's term as it may be sent: in English, and neither a sentence nor anyone's details. */
-export function screenTerm(term: string, question: string, secrets: Set<string>): string[] {
+function screenTerm(term: string, asked: string, secrets: Set<string>): string[] {
+  if (term.length > LONGEST_TERM) return [];
   const words = wordsOf(term);
   const phrase = words.join(" ");
   const tidy = term
     .toLowerCase()
     .replace(/[^\p{L}\p{N}'-]+/gu, " ")
     .trim();
-  if (NOT_A_TERM.test(term) || !/[a-z]/.test(phrase)) return [];
+  if (stemsOf(term).some((stem) => secrets.has(stem))) return [];
   if (lookUpEnglish(term)) return [tidy];
-  if (words.length > MOST_WORDS || phrase.length > LONGEST_TERM) return [];
-  if (words.some((word) => secrets.has(word)) || words.every(isStopWord)) return [];
+  if (NOT_A_TERM.test(term) || !/[a-z]\w/.test(phrase)) return [];
+  if (words.length > MOST_WORDS || words.every(isStopWord)) return [];
 
-  const asked = wordsOf(question).join(" ");
-  if (!` ${asked} `.includes(` ${phrase} `) && !SPANISH_GRAMMAR.test(phrase)) return [tidy];
-  const [only, ...others] = readTerms(term).terms;
-  if (only) return others.length === 0 ? only.english : [];
+  const isEchoed = asked.includes(` ${phrase} `);
+  if (!isEchoed && !SPANISH_GRAMMAR.test(tidy)) return [tidy];
+  const { terms } = readTerms(term);
+  const [translated, ...others] = terms.filter(({ spanish }) => !lookUpEnglish(spanish));
+  if (translated) return others.length === 0 && terms.length === 1 ? translated.english : [];
   // A new drug or a species reads the same in both languages.
   return words.length <= 2 && !words.some(isStopWord) ? [tidy] : [];
+}
+
+/** A model's concepts as they may be sent: in English, and neither sentences nor anyone's details. */
+export function screenTerms(concepts: string[][], question: string): string[][] {
+  const asked = ` ${wordsOf(question).join(" ")} `;
+  const secrets = new Set(privateWords(question).flatMap(stemsOf));
+  return concepts
+    .map((synonyms) => synonyms.flatMap((term) => screenTerm(term, asked, secrets)))
+    .filter((synonyms) => synonyms.length > 0);
 }

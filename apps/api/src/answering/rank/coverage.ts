@@ -1,6 +1,10 @@
 import { stemsOf } from "../glossary/stems";
-import type { Concept } from "../plan/concept";
+import { facetsOf, isTopic, narrowsSearch, type Concept } from "../plan/concept";
 import type { Candidate } from "./merge-hits";
+
+/** The `presence` of a term with two of its three words, and with one of its two. */
+const MOST_WORDS = 0.3;
+const HALF_THE_WORDS = 0.2;
 
 const stemmed = (text: string): string => ` ${stemsOf(text).join(" ")} `;
 
@@ -32,8 +36,39 @@ export function coverage(candidate: Candidate, concepts: Concept[]): number {
   return covered / total;
 }
 
-/** A broadened search's paper must speak of more than one of the question's concepts. */
-export function staysOnTopic(candidate: Candidate, required: Concept[]): boolean {
+/** A broadened search's paper must speak of two of the question's concepts, and of two sides. */
+function staysOnTopic(candidate: Candidate, concepts: Concept[]): boolean {
   const body = bodyOf(candidate);
-  return required.filter((concept) => presence(concept, body) >= 0.2).length >= 2;
+  const present = concepts.filter(
+    (concept) => presence(concept, body) >= (isTopic(concept) ? MOST_WORDS : HALF_THE_WORDS),
+  );
+  return (
+    present.filter(narrowsSearch).length >= 2 &&
+    facetsOf(present).length >= Math.min(2, facetsOf(concepts).length)
+  );
+}
+
+// The first search's papers met every concept, perhaps by a synonym that only the database knows.
+const metEveryConcept = ({ hits }: Candidate): boolean => hits.some((hit) => hit.round === 0);
+
+export function onTopic(found: Candidate[], concepts: Concept[]): Candidate[] {
+  return found.filter((one) => metEveryConcept(one) || staysOnTopic(one, concepts));
+}
+
+/**
+ * An answer needs two sources. So that the only paper on a question is not lost for being alone,
+ * it is joined by the closest one on the same drug or disease.
+ */
+export function accompanied(
+  kept: Candidate[],
+  found: Candidate[],
+  concepts: Concept[],
+): Candidate[] {
+  if (kept.length !== 1) return kept;
+  const topics = concepts.slice(0, 2).filter(isTopic);
+  const closest = found
+    .filter((one) => !kept.includes(one))
+    .filter((one) => topics.some((topic) => presence(topic, bodyOf(one)) === 1))
+    .sort((a, b) => coverage(b, concepts) - coverage(a, concepts));
+  return [...kept, ...closest.slice(0, 1)];
 }

@@ -1,8 +1,14 @@
 import type { Origin } from "@sustento/shared";
-import type { LiteratureRecord, LiteratureSearch } from "../../literature/literature-source";
+import type {
+  LiteratureRecord,
+  LiteratureSearch,
+  LiteratureSource,
+} from "../../literature/literature-source";
 import type { Services } from "../../services";
 
-export type Searcher = Pick<Services, "settings" | "logger" | "literature">;
+export interface Searcher extends Pick<Services, "settings" | "logger"> {
+  literature: Record<Origin, Pick<LiteratureSource, "search">>;
+}
 
 interface Round extends LiteratureSearch {
   origins: readonly Origin[];

@@ -1,37 +1,41 @@
-import { isTopic, narrowsSearch, type Concept } from "../plan/concept";
+import { facetsOf, narrowsSearch, type Concept } from "../plan/concept";
 
 const MOST_REQUIRED = 4;
-const MOST_OPTIONAL_TERMS = 10;
+const MOST_IN_GROUP = 14;
 
-const termsOf = (concepts: Concept[]): string[] => concepts.flatMap(({ terms }) => terms);
+const termsOf = (concepts: Concept[]): string[] =>
+  [...new Set(concepts.flatMap(({ terms }) => terms))].slice(0, MOST_IN_GROUP);
 
 /** What the first search asks of every paper. */
-export function requiredConcepts(concepts: Concept[]): Concept[] {
+function requiredConcepts(concepts: Concept[]): Concept[] {
   const narrowing = concepts.filter(narrowsSearch);
   return (narrowing.length > 0 ? narrowing : concepts).slice(0, MOST_REQUIRED);
 }
 
-// Neither database has optional words. A group that repeats a required one excludes nothing,
-// yet its other words count towards relevance.
-function steered(groups: string[][], optional: Concept[]): string[][] {
-  const hints = optional.flatMap(({ terms }) => terms.slice(0, 2)).slice(0, MOST_OPTIONAL_TERMS);
-  if (hints.length === 0) return groups;
-  return [...groups, [...new Set([...(groups[0] ?? []), ...hints])]];
+/** The first search as the reader sees it: "subclinical hypothyroidism" implies "hypothyroidism". */
+export function shownTerms(concepts: Concept[]): string[][] {
+  const groups = requiredConcepts(concepts).map(({ terms }) => terms);
+  return groups.filter(([name]) => !groups.some(([other]) => other?.endsWith(` ${name}`)));
 }
 
-/** Up to three searches, each broader than the one before. */
-export function searchRounds(concepts: Concept[]): string[][][] {
-  const required = requiredConcepts(concepts);
-  const requiring = (count: number): string[][] =>
-    steered(
-      concepts.slice(0, count).map(({ terms }) => terms),
-      concepts.slice(count),
-    );
-  if (required.length === 1) return [requiring(1)];
-  if (required.length === 2) return [requiring(2), requiring(1)];
+// Neither database has optional words. A group that repeats a required one excludes nothing,
+// yet its other words count towards relevance.
+function steered(groups: Concept[][], all: Concept[]): string[][] {
+  const required = groups.map(termsOf);
+  const optional = all.filter((concept) => !groups.flat().includes(concept));
+  const hints = termsOf(optional.map((hint) => ({ ...hint, terms: hint.terms.slice(0, 2) })));
+  if (hints.length === 0) return required;
+  return [...required, [...new Set([...(required[0] ?? []), ...hints])]];
+}
 
-  const leading = required.slice(0, 3);
-  const anyTwo = leading.map((spared) => termsOf(leading.filter((other) => other !== spared)));
-  const broadest = leading.every(isTopic) ? steered(anyTwo, concepts.slice(3)) : requiring(1);
-  return [requiring(required.length), requiring(2), broadest];
+/** Up to three searches: every concept, then the question's two main sides, then either side. */
+export function searchRounds(concepts: Concept[]): string[][][] {
+  const everything = requiredConcepts(concepts).map((concept) => [concept]);
+  const facets = facetsOf(concepts);
+  const sides = (facets.length > 1 ? facets : everything).slice(0, 2);
+  return [
+    everything,
+    ...(everything.length > 2 ? [sides] : []),
+    ...(everything.length > 1 ? [[sides.flat()]] : []),
+  ].map((groups) => steered(groups, concepts));
 }

@@ -1,11 +1,11 @@
 import { ORIGINS, type Filters, type Origin } from "@sustento/shared";
 import { AnswerFailure } from "../answer-failure";
 import type { Concept } from "../plan/concept";
-import { staysOnTopic } from "../rank/coverage";
+import { accompanied, onTopic } from "../rank/coverage";
 import { mergeHits, type Candidate, type Hit } from "../rank/merge-hits";
 import { SOURCE_COUNT } from "../rank/rank-papers";
 import { askDatabases, type Searcher } from "./ask-databases";
-import { requiredConcepts, searchRounds } from "./rounds";
+import { searchRounds } from "./rounds";
 
 interface Harvest {
   candidates: Candidate[];
@@ -18,11 +18,11 @@ export async function searchLiterature(
   plan: { concepts: Concept[]; filters: Filters },
   signal: AbortSignal,
 ): Promise<Harvest> {
-  const required = requiredConcepts(plan.concepts);
   const lateAt = performance.now() + searcher.settings.LITERATURE_PATIENCE_MS;
   const hits: Hit[] = [];
   const heardFrom = new Set<Origin>();
   let origins: readonly Origin[] = ORIGINS;
+  let found: Candidate[] = [];
   let candidates: Candidate[] = [];
   const canAnswer = (): boolean => candidates.length >= SOURCE_COUNT.min;
 
@@ -34,14 +34,13 @@ export async function searchLiterature(
       heardFrom.add(origin);
       replies.get(origin)?.forEach((record, rank) => hits.push({ record, round, rank }));
     }
-    // The first search's papers met every concept, perhaps by a synonym only the database knows.
-    candidates = mergeHits(hits).filter(
-      (found) => found.hits.some((hit) => hit.round === 0) || staysOnTopic(found, required),
-    );
+    found = mergeHits(hits);
+    candidates = onTopic(found, plan.concepts);
     const isLate = canAnswer() && performance.now() > lateAt;
     if (origins.length === 0 || candidates.length >= SOURCE_COUNT.max || isLate) break;
   }
 
+  candidates = accompanied(candidates, found, plan.concepts);
   if (origins.length === 0 && !canAnswer()) throw new AnswerFailure("search_unavailable");
   const served = canAnswer() ? [...heardFrom] : origins;
   return { candidates, unavailableOrigins: ORIGINS.filter((origin) => !served.includes(origin)) };

@@ -1,6 +1,7 @@
-import { test as base, expect, type Page } from "@playwright/test";
+import { test as base, expect } from "@playwright/test";
 import type { ApiUser } from "../../support/api-client";
 import { startTestStack, type TestStack } from "../../support/test-stack";
+import { storeCredentials } from "./credentials";
 import { controlNetwork } from "./network";
 import { serveApp } from "./serve-app";
 import { watchContext } from "./watch-context";
@@ -18,23 +19,6 @@ interface TestFixtures {
   network: Awaited<ReturnType<typeof controlNetwork>>;
   /** Must be empty when the test ends. */
   problems: string[];
-}
-
-/** Writes where the browser's token store reads, from a page of the app's origin. */
-async function storeCredentials(page: Page, { token, userId }: ApiUser) {
-  await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html" }), {
-    times: 1,
-  });
-  await page.goto("/blank");
-  await page.evaluate(`new Promise((resolve) => {
-    const opening = indexedDB.open("sustento-secrets");
-    opening.onupgradeneeded = () => opening.result.createObjectStore("values");
-    opening.onsuccess = () => {
-      const writing = opening.result.transaction("values", "readwrite");
-      writing.objectStore("values").put(${JSON.stringify({ token, userId })}, "credentials");
-      writing.oncomplete = () => resolve();
-    };
-  })`);
 }
 
 export const test = base.extend<TestFixtures, { stack: TestStack; appUrl: string }>({

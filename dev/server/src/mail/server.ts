@@ -17,7 +17,7 @@ async function readMail(stream: Readable): Promise<Omit<ReceivedMail, "to">> {
   return {
     from: mail.from?.address ?? "",
     subject: mail.subject ?? "",
-    text: mail.text ?? "",
+    text: mail.text?.trimEnd() ?? "",
     html: mail.html ?? "",
     attachments: mail.attachments.map(({ filename, mimeType, content }) => ({
       filename: filename ?? "",

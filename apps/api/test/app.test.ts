@@ -1,4 +1,4 @@
-import { gunzipSync } from "node:zlib";
+import { constants, gunzipSync } from "node:zlib";
 import { connectDatabase, rateLimits } from "@sustento/db";
 import { sql } from "drizzle-orm";
 import fc from "fast-check";
@@ -130,14 +130,22 @@ it.each([
   expect(clientAddress(peer, forwardedFor, hops)).toBe(client);
 });
 
-it("gzips a stream however it is cut", async () => {
-  const property = fc.asyncProperty(fc.array(fc.uint8Array({ maxLength: 300 })), async (chunks) => {
-    const zipped = await new Response(
-      ReadableStream.from(chunks).pipeThrough(gzipEachChunk()),
-    ).arrayBuffer();
-    expect(gunzipSync(zipped)).toEqual(Buffer.concat(chunks));
-  });
-  await fc.assert(property, { seed: 7, numRuns: 30 });
+it("gzips a stream so that each chunk can be read as it arrives", () => {
+  const property = fc.property(
+    fc.array(fc.string({ unit: "grapheme", minLength: 1 })),
+    (chunks) => {
+      const sent: Uint8Array[] = [];
+      const sink = gzipEachChunk((bytes) => sent.push(bytes));
+      chunks.forEach(sink.write);
+      const soFar = gunzipSync(Buffer.concat(sent), { finishFlush: constants.Z_SYNC_FLUSH });
+      sink.end();
+      expect([soFar, gunzipSync(Buffer.concat(sent))].map(String)).toEqual([
+        chunks.join(""),
+        chunks.join(""),
+      ]);
+    },
+  );
+  fc.assert(property, { seed: 7, numRuns: 30 });
 });
 
 it("purges expired rate limits and long-spent jobs, and nothing else", async () => {

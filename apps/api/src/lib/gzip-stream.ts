@@ -2,26 +2,32 @@ import { constants, crc32, deflateRawSync, gzipSync } from "node:zlib";
 
 const GZIP_HEADER = gzipSync("").subarray(0, 10);
 const LAST_BLOCK = deflateRawSync("");
+const EACH_CHUNK = { finishFlush: constants.Z_SYNC_FLUSH, chunkSize: 1024 };
+
+export interface TextSink {
+  write(text: string): void;
+  end(): void;
+}
 
 /**
  * Gzip (RFC 1952) for a live stream. CompressionStream holds chunks back and keeps 256 kB of state
  * while open; here each chunk is compressed alone and leaves at once.
  */
-export function gzipEachChunk(): TransformStream<Uint8Array, Uint8Array> {
+export function gzipEachChunk(send: (bytes: Uint8Array) => void): TextSink {
   let checksum = 0;
   let length = 0;
-  return new TransformStream({
-    start: (output) => output.enqueue(GZIP_HEADER),
-    transform(chunk, output) {
-      checksum = crc32(chunk, checksum);
-      length += chunk.length;
-      output.enqueue(deflateRawSync(chunk, { finishFlush: constants.Z_SYNC_FLUSH }));
+  send(GZIP_HEADER);
+  return {
+    write(text) {
+      checksum = crc32(text, checksum);
+      length += Buffer.byteLength(text);
+      send(deflateRawSync(text, EACH_CHUNK));
     },
-    flush(output) {
+    end() {
       const trailer = Buffer.alloc(8);
       trailer.writeUInt32LE(checksum, 0);
       trailer.writeUInt32LE(length, 4);
-      output.enqueue(Buffer.concat([LAST_BLOCK, trailer]));
+      send(Buffer.concat([LAST_BLOCK, trailer]));
     },
-  });
+  };
 }

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from "node:events";
 import { createPool } from "@sustento/db";
-import { sql, type SQL } from "drizzle-orm";
+import { sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { Logger } from "pino";
 import { repeat } from "./repeat";
 
@@ -24,7 +24,7 @@ export interface Wakeups {
 }
 
 /** Select or return this in a statement: watchers wake when it commits. */
-export function wake(topic: string): SQL {
+export function wake(topic: string | Placeholder): SQL {
   return sql`pg_notify(${CHANNEL}, ${topic})`;
 }
 

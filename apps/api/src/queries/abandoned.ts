@@ -1,5 +1,6 @@
 import { queries } from "@sustento/db";
-import { and, eq, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
+import { prepared } from "../lib/prepared";
 import { repeat } from "../lib/repeat";
 import type { Runtime } from "../services";
 import { running } from "./running";
@@ -18,15 +19,24 @@ const workerIsGone = sql<boolean>`(
   ))
 )`;
 
-async function release(runtime: Runtime, scope?: SQL): Promise<boolean> {
-  const queuedTooLong = sql`(
-    ${queries.startedAt} is null
-    and ${queries.createdAt} < now() - ${runtime.settings.SEARCH_TIMEOUT_MS} * interval '1 ms'
-  )`;
-  const abandoned = await runtime.db
-    .select({ id: queries.id, userId: queries.userId, workerIsGone })
-    .from(queries)
-    .where(and(running, scope, or(workerIsGone, queuedTooLong)));
+const queuedTooLong = sql`(
+  ${queries.startedAt} is null
+  and ${queries.createdAt} < now() - ${sql.placeholder("searchMs")} * interval '1 ms'
+)`;
+
+const columns = { id: queries.id, userId: queries.userId, workerIsGone };
+const isAbandoned = and(running, or(workerIsGone, queuedTooLong));
+const ofGivenUser = and(isAbandoned, eq(queries.userId, sql.placeholder("userId")));
+
+const select = prepared((db) => ({
+  all: db.select(columns).from(queries).where(isAbandoned).prepare("abandoned"),
+  ofUser: db.select(columns).from(queries).where(ofGivenUser).prepare("abandoned_of_user"),
+}));
+
+async function release(runtime: Runtime, userId?: string): Promise<boolean> {
+  const { all, ofUser } = select(runtime.db);
+  const searchMs = runtime.settings.SEARCH_TIMEOUT_MS;
+  const abandoned = await (userId ? ofUser : all).execute({ userId, searchMs });
   for (const query of abandoned) {
     const failure = query.workerIsGone ? "interrupted" : "search_timeout";
     await settleQuery(runtime, query, { status: "failed", failure });
@@ -36,7 +46,7 @@ async function release(runtime: Runtime, scope?: SQL): Promise<boolean> {
 
 /** Fails and refunds the user's running query if nobody is working on it. True if it did. */
 export function releaseAbandonedQuery(runtime: Runtime, userId: string): Promise<boolean> {
-  return release(runtime, eq(queries.userId, userId));
+  return release(runtime, userId);
 }
 
 /** Does the same for every user, whether or not anyone is looking. */

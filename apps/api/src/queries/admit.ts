@@ -1,7 +1,7 @@
-import { charges, queries, users, type Transaction } from "@sustento/db";
+import { queries, users, type Transaction } from "@sustento/db";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { t } from "../i18n";
-import { ApiError, notFound, unauthorized } from "../lib/api-error";
+import { ApiError, unauthorized } from "../lib/api-error";
 import { readAllowance } from "../quota/allowance";
 import { throttledSeconds } from "../quota/throttle";
 import type { Settings } from "../settings";
@@ -14,11 +14,9 @@ export async function admitQuery(
   tx: Transaction,
   settings: Settings,
   userId: string,
-  queryId: string,
 ): Promise<void> {
   const [facts] = await tx
     .select({
-      usesOfId: tx.$count(charges, eq(charges.queryId, queryId)),
       runningId: sql<string | null>`${tx
         .select({ id: queries.id })
         .from(queries)
@@ -29,7 +27,6 @@ export async function admitQuery(
     .from(users)
     .where(eq(users.id, userId));
   if (!facts) throw unauthorized();
-  if (facts.usesOfId > 0) throw notFound();
   if (facts.runningId)
     throw new ApiError(409, "query_running", t("queries:errors.query_running"), {
       runningId: facts.runningId,

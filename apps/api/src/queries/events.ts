@@ -2,15 +2,24 @@ import { isRunning, type Query, type QueryEvent } from "@sustento/shared";
 
 export type NumberedEvent = QueryEvent & { id: number };
 
-function progressEvents(query: Query): QueryEvent[] {
+export const SOURCES_EVENT_ID = 2;
+
+interface Progress {
+  /** It needs its sources only for a reader who has yet to get them. */
+  query: Query;
+  hasSources: boolean;
+  withdrawnSentences: number;
+}
+
+function progressEvents({ query, hasSources }: Progress): QueryEvent[] {
   const { status, sources, searchTerms, unavailableOrigins, restatement } = query;
   const events: QueryEvent[] = [{ event: "status", data: { status: "searching" } }];
-  if (sources.length > 0 || status === "no_sources")
+  if (hasSources || status === "no_sources")
     events.push({
       event: "sources",
       data: { sources, searchTerms, unavailableOrigins, restatement },
     });
-  if (sources.length > 0) events.push({ event: "status", data: { status: "drafting" } });
+  if (hasSources) events.push({ event: "status", data: { status: "drafting" } });
   return events.concat(query.sentences.map((data) => ({ event: "sentence", data })));
 }
 
@@ -19,13 +28,13 @@ function progressEvents(query: Query): QueryEvent[] {
  * only grows, so every process numbers them alike. The exception is a failed draft: its sentences
  * are never sent again, and `done` follows however many of them this reader saw.
  */
-export function eventsAfter(lastId: number, query: Query, withdrawn: number): NumberedEvent[] {
-  const events = progressEvents(query).map((event, index) => ({ ...event, id: index + 1 }));
-  if (!isRunning(query.status)) {
-    const { status, failure, countedAgainstQuota, answerText, droppedSentences } = query;
-    const withdrawnSeen = Math.min(Math.max(lastId - events.length, 0), withdrawn);
+export function eventsAfter(lastId: number, progress: Progress): NumberedEvent[] {
+  const events = progressEvents(progress).map((event, index) => ({ ...event, id: index + 1 }));
+  const { status, failure, countedAgainstQuota, answerText, droppedSentences } = progress.query;
+  if (!isRunning(status)) {
+    const seenBeyond = Math.max(lastId - events.length, 0);
     events.push({
-      id: events.length + withdrawnSeen + 1,
+      id: events.length + Math.min(seenBeyond, progress.withdrawnSentences) + 1,
       event: "done",
       data: { status, failure, countedAgainstQuota, answerText, droppedSentences },
     });

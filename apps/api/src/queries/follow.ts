@@ -1,37 +1,63 @@
-import { queries } from "@sustento/db";
-import { isRunning, type Query } from "@sustento/shared";
-import { eq } from "drizzle-orm";
+import { queries, sources, type Database } from "@sustento/db";
+import { isRunning } from "@sustento/shared";
+import { eq, sql } from "drizzle-orm";
+import { prepared } from "../lib/prepared";
 import type { Runtime } from "../services";
-import { eventsAfter, type NumberedEvent } from "./events";
-import { loadQueries, toQuery } from "./load";
+import { eventsAfter, SOURCES_EVENT_ID, type NumberedEvent } from "./events";
+import { itsSources, toQuery, type SourceRow } from "./load";
 import { progressTopic } from "./running";
 
 /** Only a net under lost wake-ups. */
 const POLL_MS = 3500;
 
+// Sources are most of the bytes and are frozen once found, so each reader fetches them only once.
+const selectProgress = prepared((db) =>
+  db
+    .select({
+      row: queries,
+      hasSources: sql<boolean>`exists (select from ${sources} where query_id = ${queries}.id)`,
+      found: sql<
+        SourceRow[]
+      >`case when ${sql.placeholder("withSources")} then ${itsSources} else '[]' end`,
+    })
+    .from(queries)
+    .where(eq(queries.id, sql.placeholder("queryId")))
+    .prepare("select_progress"),
+);
+
+async function readNews(
+  db: Database,
+  queryId: string,
+  lastId: number,
+): Promise<{ events: NumberedEvent[]; isOver: boolean }> {
+  const withSources = lastId < SOURCES_EVENT_ID;
+  const [progress] = await selectProgress(db).execute({ queryId, withSources });
+  if (!progress) return { events: [], isOver: true };
+  const { row, found, hasSources } = progress;
+  const { status, withdrawnSentences } = row;
+  const query = toQuery(row, found, null);
+  return {
+    events: eventsAfter(lastId, { query, hasSources, withdrawnSentences }),
+    isOver: !isRunning(status),
+  };
+}
+
 /** Yields each new event until the query ends, is deleted, or the signal aborts. */
 export async function* followQuery(
   { db, wakeups }: Runtime,
-  opened: Query,
+  queryId: string,
   lastEventId: number,
   signal: AbortSignal,
 ): AsyncGenerator<NumberedEvent> {
-  const progress = wakeups.watch(progressTopic(opened.id), signal);
-  const thisQuery = eq(queries.id, opened.id);
-  let { sources } = opened;
+  const progress = wakeups.watch(progressTopic(queryId), signal);
   let lastId = lastEventId;
   do {
-    const [row] = await db.select().from(queries).where(thisQuery);
-    if (!row) return;
-    // Sources are most of the bytes and are frozen once found, so they are read only once.
-    if (sources.length === 0 && row.status !== "searching") {
-      const [whole] = await loadQueries(db, thisQuery);
-      if (!whole) return;
-      sources = whole.sources;
+    const { events, isOver } = await readNews(db, queryId, lastId);
+    // Taken off the list, so that a waiting stream holds none of what it sent.
+    for (let event = events.shift(); event; event = events.shift()) {
+      lastId = event.id;
+      yield event;
     }
-    const events = eventsAfter(lastId, toQuery(row, sources, null), row.withdrawnSentences);
-    lastId = events.at(-1)?.id ?? lastId;
-    yield* events;
-    if (!isRunning(row.status)) return;
+    if (isOver) return;
   } while (await progress.next(POLL_MS));
 }

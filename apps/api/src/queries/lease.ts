@@ -1,10 +1,9 @@
 import { setMaxListeners } from "node:events";
-import { queries } from "@sustento/db";
 import type { Failure } from "@sustento/shared";
-import { sql } from "drizzle-orm";
 import { AnswerFailure } from "../answering/answer-failure";
 import type { Runtime } from "../services";
-import { cancelTopic, NoLongerRunning, stillRunning } from "./running";
+import { recordHeartbeat } from "./progress";
+import { cancelTopic, NoLongerRunning } from "./running";
 
 const HEARTBEAT_MS = 2000;
 
@@ -28,11 +27,7 @@ export function holdLease({ db, wakeups, logger }: Runtime, queryId: string): Le
   }
 
   async function beat(): Promise<void> {
-    const { rowCount } = await db
-      .update(queries)
-      .set({ heartbeatAt: sql`now()` })
-      .where(stillRunning(queryId));
-    if (!rowCount) end();
+    if (!(await recordHeartbeat(db, queryId))) end();
   }
 
   async function keepBeating(): Promise<void> {

@@ -1,20 +1,20 @@
 import { answerLinks, queries, sources, type Executor } from "@sustento/db";
-import { authorName, isRunning, type Query, type Source } from "@sustento/shared";
+import { authorName, isRunning, type Query } from "@sustento/shared";
 import { eq, sql, type SQL } from "drizzle-orm";
 
 export type QueryRow = typeof queries.$inferSelect;
-type SourceRow = Pick<typeof sources.$inferSelect, "id" | "number" | "paper">;
+export type SourceRow = Pick<typeof sources.$inferSelect, "id" | "number" | "paper">;
 
-const itsSources = sql<SourceRow[]>`(
+export const itsSources = sql<SourceRow[]>`(
   select coalesce(json_agg(json_build_object('id', s.id, 'number', s.number, 'paper', s.paper) order by s.number), '[]')
-  from ${sources} s where s.query_id = ${queries.id}
+  from ${sources} s where s.query_id = ${queries}.id
 )`;
 
 export function ownQuery(userId: string, queryId: string): SQL {
   return sql`${queries.id} = ${queryId} and ${queries.userId} = ${userId}`;
 }
 
-export function toQuery(row: QueryRow, found: Source[], shareId: string | null): Query {
+export function toQuery(row: QueryRow, found: SourceRow[], shareId: string | null): Query {
   const answered = row.status === "answered";
   return {
     id: row.id,
@@ -31,7 +31,13 @@ export function toQuery(row: QueryRow, found: Source[], shareId: string | null):
     searchTerms: row.searchTerms,
     unavailableOrigins: row.unavailableOrigins,
     sourceIds: found.map((source) => source.id),
-    sources: found,
+    sources: found.map(({ id, number, paper }) => ({
+      ...paper,
+      id,
+      queryId: row.id,
+      number,
+      authors: paper.authorList.map(authorName),
+    })),
     answerText: answered ? row.sentences.map((sentence) => sentence.text).join(" ") : null,
     sentences: row.sentences,
     droppedSentences: row.droppedSentences,
@@ -50,14 +56,5 @@ export async function loadQueries(db: Executor, condition: SQL): Promise<Query[]
     .leftJoin(answerLinks, eq(answerLinks.queryId, queries.id))
     .where(condition)
     .orderBy(queries.revision);
-  return rows.map(({ row, shareId, found }) => {
-    const numbered = found.map(({ id, number, paper }) => ({
-      ...paper,
-      id,
-      queryId: row.id,
-      number,
-      authors: paper.authorList.map(authorName),
-    }));
-    return toQuery(row, numbered, shareId);
-  });
+  return rows.map(({ row, found, shareId }) => toQuery(row, found, shareId));
 }

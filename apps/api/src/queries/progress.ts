@@ -1,6 +1,7 @@
 import { queries, sources, type Database } from "@sustento/db";
 import type { Paper, Sentence } from "@sustento/shared";
 import { and, getTableColumns, isNull, sql } from "drizzle-orm";
+import { prepared } from "../lib/prepared";
 import { wake } from "../lib/wakeups";
 import type { QueryRow } from "./load";
 import { NoLongerRunning, progressTopic, stillRunning } from "./running";
@@ -10,17 +11,38 @@ import type { SearchNotes } from "./settle";
 
 export type StartedQuery = QueryRow & { queuedMs: number };
 
-/** Undefined when the query was deleted or timed out while it waited. */
-export async function startQuery(db: Database, queryId: string): Promise<StartedQuery | undefined> {
-  const [query] = await db
+const givenQuery = stillRunning(sql.placeholder("queryId"));
+
+const start = prepared((db) =>
+  db
     .update(queries)
     .set({ startedAt: sql`now()`, heartbeatAt: sql`now()` })
-    .where(and(stillRunning(queryId), isNull(queries.startedAt)))
+    .where(and(givenQuery, isNull(queries.startedAt)))
     .returning({
       ...getTableColumns(queries),
       queuedMs: sql`extract(epoch from now() - ${queries.createdAt}) * 1000`.mapWith(Number),
-    });
+    })
+    .prepare("start_query"),
+);
+
+/** Undefined when the query was deleted or timed out while it waited. */
+export async function startQuery(db: Database, queryId: string): Promise<StartedQuery | undefined> {
+  const [query] = await start(db).execute({ queryId });
   return query;
+}
+
+const beat = prepared((db) =>
+  db
+    .update(queries)
+    .set({ heartbeatAt: sql`now()` })
+    .where(givenQuery)
+    .prepare("beat"),
+);
+
+/** False once the query is no longer running. */
+export async function recordHeartbeat(db: Database, queryId: string): Promise<boolean> {
+  const { rowCount } = await beat(db).execute({ queryId });
+  return rowCount === 1;
 }
 
 export async function publishSources(
@@ -42,15 +64,25 @@ export async function publishSources(
   if (!rowCount) throw new NoLongerRunning();
 }
 
+const appendSentence = prepared((db) =>
+  db
+    .update(queries)
+    .set({ sentences: sql`${queries.sentences} || ${sql.placeholder("added")}::jsonb` })
+    .where(givenQuery)
+    .returning({ woken: wake(sql.placeholder("topic")) })
+    .prepare("append_sentence"),
+);
+
 export async function publishSentence(
   db: Database,
   queryId: string,
   sentence: Sentence,
 ): Promise<void> {
-  const [query] = await db
-    .update(queries)
-    .set({ sentences: sql`${queries.sentences} || ${JSON.stringify([sentence])}::jsonb` })
-    .where(stillRunning(queryId))
-    .returning({ woken: wake(progressTopic(queryId)) });
+  const added = JSON.stringify([sentence]);
+  const [query] = await appendSentence(db).execute({
+    queryId,
+    added,
+    topic: progressTopic(queryId),
+  });
   if (!query) throw new NoLongerRunning();
 }

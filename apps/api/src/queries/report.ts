@@ -7,6 +7,7 @@ import {
 } from "@sustento/shared";
 import { eq } from "drizzle-orm";
 import { z } from "zod";
+import { lockUser } from "../accounts/users";
 import { t } from "../i18n";
 import { enqueue, type Job } from "../jobs/job";
 import { spend, type RateLimit } from "../lib/rate-limit";
@@ -63,6 +64,7 @@ export async function reportAnswer(
   await spend(runtime, REPORTS, userId);
   const id = crypto.randomUUID();
   await runtime.db.transaction(async (tx) => {
+    await lockUser(tx, userId);
     await tx.insert(answerReports).values({ id, userId, queryId, reason, comment, unmailedAnswer });
     await enqueue(tx, mailReportJob.name, { reportId: id }, MAIL_ATTEMPTS);
   });

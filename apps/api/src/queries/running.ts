@@ -1,11 +1,11 @@
 import { queries } from "@sustento/db";
-import { sql, type SQL } from "drizzle-orm";
+import { sql, type Placeholder, type SQL } from "drizzle-orm";
 
 /** Spelled without parameters, so that the planner can match it to the partial index. */
 export const running = sql`${queries.status} in ('searching', 'drafting')`;
 
 /** Guards every write of a job: its query may have been deleted or released meanwhile. */
-export function stillRunning(queryId: string): SQL {
+export function stillRunning(queryId: string | Placeholder): SQL {
   return sql`${queries.id} = ${queryId} and ${running}`;
 }
 

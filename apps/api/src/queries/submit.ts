@@ -9,7 +9,7 @@ import {
 import { nextRevision } from "../history/revisions";
 import { t } from "../i18n";
 import { ApiError, notFound, unauthorized } from "../lib/api-error";
-import { reserveCharge } from "../quota/charges";
+import { reserveCharge, wasEverSubmitted } from "../quota/charges";
 import type { Runtime } from "../services";
 import { releaseAbandonedQuery } from "./abandoned";
 import { admitQuery } from "./admit";
@@ -26,6 +26,14 @@ function asksTheSame(query: Query, submission: Submission): boolean {
     query.followUpOf === (submission.followUpOf ?? null) &&
     isDeepStrictEqual(query.filters, submission.filters)
   );
+}
+
+/** A deleted query never comes back, and someone else's looks the same. */
+async function repeatOf(tx: Transaction, userId: string, submission: Submission): Promise<Query> {
+  const [query] = await loadQueries(tx, ownQuery(userId, submission.id));
+  if (!query) throw notFound();
+  if (asksTheSame(query, submission)) return query;
+  throw new ApiError(422, "query_changed", t("queries:errors.query_changed"));
 }
 
 async function questionOf(tx: Transaction, userId: string, queryId: string): Promise<string> {
@@ -49,11 +57,9 @@ export async function submitQuery(
     const revision = await nextRevision(tx, userId);
     if (revision === null) throw unauthorized();
 
-    const [repeated] = await loadQueries(tx, ownQuery(userId, asked.id));
-    if (repeated && asksTheSame(repeated, submission)) return repeated;
-    if (repeated) throw new ApiError(422, "query_changed", t("queries:errors.query_changed"));
+    if (await wasEverSubmitted(tx, asked.id)) return repeatOf(tx, userId, submission);
 
-    await admitQuery(tx, runtime.settings, userId, asked.id);
+    await admitQuery(tx, runtime.settings, userId);
     const earlierQuestion = asked.followUpOf && (await questionOf(tx, userId, asked.followUpOf));
     const [row] = await tx
       .insert(queries)

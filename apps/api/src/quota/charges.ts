@@ -4,6 +4,10 @@ import { currentPeriod } from "./allowance";
 
 export type ChargeOutcome = Exclude<typeof charges.$inferSelect.state, "reserved">;
 
+export async function wasEverSubmitted(tx: Transaction, queryId: string): Promise<boolean> {
+  return (await tx.$count(charges, eq(charges.queryId, queryId))) > 0;
+}
+
 /** Takes one query from this month's allowance. False if that id was ever used, by anyone. */
 export async function reserveCharge(
   tx: Transaction,

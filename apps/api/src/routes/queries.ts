@@ -1,12 +1,13 @@
 import { queryEndpoints } from "@sustento/shared";
 import { readChanges } from "../history/changes";
 import { createRouter } from "../lib/router";
-import { readQuery } from "../queries/read";
+import { followQuery } from "../queries/follow";
+import { readQuery, requireOwnQuery } from "../queries/read";
 import { removeQuery } from "../queries/remove";
 import { reportAnswer } from "../queries/report";
 import { submitQuery } from "../queries/submit";
+import { eventStream, wantsEvents } from "./support/event-stream";
 import { handle } from "./support/handle";
-import { streamQuery } from "./support/stream-query";
 
 export const queryRoutes = createRouter();
 
@@ -15,9 +16,9 @@ handle(queryRoutes, queryEndpoints.submit, ({ services, userId, input }) =>
 );
 
 handle(queryRoutes, queryEndpoints.read, async ({ services, userId, input, context }) => {
-  const query = await readQuery(services, userId, input.id);
-  const wantsEvents = context.req.header("Accept")?.includes("text/event-stream");
-  return wantsEvents ? streamQuery(context, query) : query;
+  if (!wantsEvents(context)) return readQuery(services, userId, input.id);
+  await requireOwnQuery(services, userId, input.id);
+  return eventStream(context, (lastId, signal) => followQuery(services, input.id, lastId, signal));
 });
 
 handle(queryRoutes, queryEndpoints.remove, ({ services, userId, input }) =>

@@ -1,6 +1,5 @@
-import { examinerOf } from "@sustento/api/answering/check/examine";
 import { meaningPrompt } from "@sustento/api/answering/check/meaning";
-import { corpusPapers, readLines, share } from "../claims/data";
+import { examinedClaims, share } from "../claims/data";
 import { NO_LIMIT, realModel } from "../claims/real-model";
 import { notMeasured, outcomeOf, type EvalContext, type Row } from "../part";
 
@@ -50,12 +49,7 @@ async function modelRow(claims): Promise<Row> {
 }
 
 export default async function claimsPart({ dataFolder, hasModel }: EvalContext): Promise<Row[]> {
-  const paperOf = corpusPapers(dataFolder);
-  const claims = readLines(dataFolder, "claims.jsonl").map((claim) => {
-    const paper = paperOf(claim.pmid);
-    const examined = examinerOf([paper])(claim.claimEs.replace(/\.?$/, " [1]."));
-    return { ...claim, abstract: paper.abstract, examined };
-  });
+  const claims = examinedClaims(dataFolder);
   const byCode = ({ examined }) => examined.dropped;
   const ofFigures = claims.filter(
     ({ label, kind }) => label === "supported" || CHANGED_FIGURES.includes(kind),

@@ -1,9 +1,9 @@
 import type { Sentence } from "@sustento/shared";
-import { ModelError, type LanguageModel } from "../model/language-model";
+import { ModelError } from "../model/language-model";
 import type { Services } from "../services";
 import { AnswerFailure } from "./answer-failure";
 import { examinerOf } from "./check/examine";
-import { meaningPrompt, type EvidencedClaim } from "./check/meaning";
+import { supportedAmong } from "./check/meaning";
 import { draftPrompt, type Brief } from "./draft/prompt";
 import { readAhead } from "./draft/read-ahead";
 import { DraftReader, type Reading } from "./draft/reader/draft-reader";
@@ -36,21 +36,6 @@ async function* readDraft(
   }
 }
 
-async function supportedAmong(
-  claims: EvidencedClaim[],
-  model: LanguageModel,
-  signal: AbortSignal,
-): Promise<EvidencedClaim[]> {
-  if (claims.length === 0) return [];
-  try {
-    const { supported } = await model.json(meaningPrompt(claims), signal);
-    return claims.filter((_, index) => supported[index]);
-  } catch (cause) {
-    signal.throwIfAborted();
-    throw new AnswerFailure("check_unavailable", { cause });
-  }
-}
-
 /** One verdict for each sentence of the model's draft, in order, as soon as it is known. */
 export async function* draftAnswer(
   services: DraftServices,
@@ -62,17 +47,21 @@ export async function* draftAnswer(
   const signal = AbortSignal.any([callerSignal, calls.signal]);
   const draft = readAhead(readDraft(services, brief, signal), (error) => calls.abort(error));
   const examine = examinerOf(brief.papers);
-  let followsKept = false;
+  const judge = { model: services.model, question: brief.question };
+  let followsDropped = false;
   try {
     for await (const readings of draft) {
       const examined = readings.map((each) => ("text" in each ? examine(each.text) : each));
       const claims = examined.filter((each) => "text" in each);
-      const supported = await supportedAmong(claims, services.model, signal);
+      const supported = await supportedAmong(claims, judge, signal).catch((cause: unknown) => {
+        signal.throwIfAborted();
+        throw new AnswerFailure("check_unavailable", { cause });
+      });
       for (const each of examined) {
         callerSignal.throwIfAborted();
         const verdict: Verdict =
-          "text" in each ? verdictOn(each, supported.includes(each), followsKept) : each;
-        followsKept = "kept" in verdict;
+          "text" in each ? verdictOn(each, supported.includes(each), followsDropped) : each;
+        followsDropped = "dropped" in verdict;
         yield verdict;
       }
     }
@@ -81,8 +70,8 @@ export async function* draftAnswer(
   }
 }
 
-function verdictOn(sentence: Sentence, isSupported: boolean, followsKept: boolean): Verdict {
-  const text = followsKept ? sentence.text : standAlone(sentence.text);
+function verdictOn(sentence: Sentence, isSupported: boolean, followsDropped: boolean): Verdict {
+  const text = followsDropped ? standAlone(sentence.text) : sentence.text;
   if (!isSupported || !text) return { dropped: "meaning" };
   return { kept: { text, citations: sentence.citations } };
 }

@@ -60,6 +60,7 @@ describe("code's check of a sentence", () => {
     ["La mortalidad fue del 12,2 %", "figures"],
     ["La prednisolona redujo la mortalidad", "meaning"],
     ["En gestantes, la prednisona redujo la mortalidad", "meaning"],
+    ["La prednisona redujo la mortalidad cardiovascular", "meaning"],
     ["En adultos, la prednisona redujo la mortalidad", "meaning"],
     ["La prednisona redujo la mortalidad por tuberculosis", "meaning"],
     ["La prednisona redujo las recaídas (12,2 % frente a 13,5 %)", "meaning"],
@@ -81,6 +82,24 @@ describe("code's check of a sentence", () => {
       end: cohort.abstract.length,
     });
     expect(examine(sentence(2, 1))).toEqual({ dropped: "figures" });
+  });
+
+  it("drops a sentence that also cites a source which found otherwise", () => {
+    const other = aPaper({ abstract: "Prednisone did not reduce mortality." });
+    const examined = examinerOf([trial, other])("La prednisona redujo la mortalidad [1][2].");
+    expect(examined).toEqual({ dropped: "meaning" });
+  });
+
+  it.each([
+    ["Anaemia fell in under-five children.", "La anemia bajó en menores de cinco años"],
+    ["Fewer had no nausea on it (49% vs 81%, P<0.01).", "El 81 % no tuvo náuseas"],
+    ["Harms were similar, except for rash, which was less frequent.", "Hubo menos exantema"],
+    [
+      "Ketamine significantly reduced pain. Adverse events did not differ.",
+      "La ketamina no aumentó los eventos adversos",
+    ],
+  ])("is not misled by: %s", (abstract, claim) => {
+    expect(examinerOf([aPaper({ abstract })])(`${claim} [1].`).dropped).toBeUndefined();
   });
 
   it("gives no passage rather than a doubtful one", () => {

@@ -83,6 +83,15 @@ describe("drafting an answer", () => {
     expect(call.aborted).toBe(true);
   });
 
+  it("splits a check that would overflow the context, and shows it what a 'Sí' answers", async () => {
+    const prompts = [];
+    const json = (prompt) => prompts.push(prompt) && judge(prompt);
+    const many = Array.from({ length: 45 }, (_, n) => `Sí, fue ${"muy ".repeat(n)}útil [1][2]. `);
+    expect(await answer({ prose: writing(many.join("")), json })).toEqual(many);
+    expect(Math.max(...prompts.map(({ input }) => estimateTokens(input)))).toBeLessThan(3000);
+    expect(claimsIn(prompts[0])[0]).toBe("Claim 1: ¿Sirve? Sí, fue útil [1][2].");
+  });
+
   it("keeps nothing, and does not fail, when the sources have no answer", async () => {
     expect(await answer({ prose: writing("SIN RESPUESTA") })).toEqual([]);
     expect(await answer({ prose: writing(`Sin respuesta. ${EFFECT}`) })).toEqual([]);

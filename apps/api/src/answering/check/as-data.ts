@@ -1,3 +1,5 @@
+import { maskIdentifiers } from "@sustento/shared";
+
 const MAX_TITLE_LENGTH = 300;
 
 /** Outside text on one line, where it can pose as no source, marker or turn of the chat. */
@@ -11,4 +13,8 @@ export function asData(text: string): string {
 
 export function titleAsData(title: string): string {
   return asData(title.slice(0, MAX_TITLE_LENGTH));
+}
+
+export function questionAsData(question: string): string {
+  return asData(maskIdentifiers(question));
 }

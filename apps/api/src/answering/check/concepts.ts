@@ -25,7 +25,8 @@ const DRUG_NAME = new RegExp(
     penem azepam azolam oxicam statina gliptina gliflozina glutida glitazona parina rubicina platino
     oxacin[oa] profeno dipin[oa] oxetina tidina caina micina cilina ciclina azol dronato
     mestano [sz]osina glinida peridol peridona tiazida semida terol tropio sonida metasona fungina
-    mectina vudina citabina taxel lutamida xifeno fibrato grel grelor teplasa curonio fentanilo`)}$`,
+    mectina vudina citabina taxel lutamida xifeno fibrato grel grelor teplasa curonio fentanilo
+    prost cept parib ciclib zomib racetam gepant bactam apina azepina zolamida`)}$`,
 );
 /** Before a figure, IC is a confidence interval and DM a mean difference, not diseases. */
 const STATISTIC = /\b(?:R?IC|a?[ROH]Ra?|DME?|DE|NNT)(?=(?:[ :=]| del? )+[−-]?\d|9)/g;

@@ -8,7 +8,7 @@ import { statesFigure, type Claim, type ClaimedFigure } from "./read-claim";
 import type { ReadSource, ReadText } from "./read-source";
 
 const BETWEEN_ITEMS =
-  /(?:[,;] (?:and )?| (?:and|vs\.?|versus|than|compared (?:with|to)) )(?![^()[\]]{0,200}[)\]])/;
+  /(?:[,;] (?:and )?| (?:and|vs\.?|versus|than|compared (?:with|to)) )(?![^()[\]]{0,200}[)\]])|; (?=\d+(?:\.\d)?% [a-z]{3,4} )/;
 
 const VERSUS = /\b(frente|vs|versus|contra)\b/;
 const OF_BOTH_ARMS =

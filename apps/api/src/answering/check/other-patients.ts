@@ -6,11 +6,12 @@ const CHILDREN =
 const WOMEN = String.raw`wom[ae]n female girls mother maternal pregnan menopaus breast ovar uter cervi
   partum ca?esarean vagin endometri hysterect`;
 const MEN = String.raw`\bm[ae]n\b \bmale boys \bsex\b gender prostat erectile`;
+const HEART = String.raw`(?:cardi|vascular|coronary|heart|\bc[vh]d?\b)`;
 const cancerOf = (site: string): string =>
   `(?:cancer|carcinoma|tumor(?:es)?)_(?:del?_)?(?:${site})`;
 
 /**
- * How a claim names patients, and the signs of them in an abstract. Where a group often goes
+ * How a claim names patients or what befell them, and the signs of them in an abstract. Where a group often goes
  * unnamed, as adults do, its absence counts only beside the signs of a rival group.
  */
 const PATIENTS: [spanish: string, signs: string, rival?: string][] = [
@@ -49,6 +50,10 @@ const PATIENTS: [spanish: string, signs: string, rival?: string][] = [
   ["diabetes diabetic[oa]s", String.raw`diabet dm\b t[12]d glyca?em a1c`],
   ["tuberculos(?:is|[oa]s?) tbc?", String.raw`tubercul tb\b ltbi`],
   ["vih sida", String.raw`hiv \baids\b immunodeficiency plwh antiretroviral`],
+  [
+    "(?:mortalidad|muertes?)_cardiovascular(?:es)?",
+    String.raw`${HEART}.{0,50}(?:mortality|death) (?:mortality|death|died|fatal).{0,50}${HEART}`,
+  ],
   ["dengue", "dengue denv"],
   ["malaria paludismo", "malari plasmodium falciparum vivax"],
   ["covid", "covid sars-cov coronavirus"],
@@ -73,6 +78,12 @@ const PATIENTS: [spanish: string, signs: string, rival?: string][] = [
   [cancerOf("cuello_uterino|cervix|cervical"), "cervi"],
   [cancerOf("ovario"), "ovar"],
   [cancerOf("pancreas"), "pancrea"],
+  [cancerOf("endometrio"), "endometri uter"],
+  [cancerOf("higado|hepatico|hepatocelular"), "liver hepat hcc"],
+  [cancerOf("esofago"), "esophag"],
+  [cancerOf("vejiga"), "bladder urothel"],
+  [cancerOf("rinon|renal"), "kidney renal rcc"],
+  [cancerOf("tiroides"), "thyroid"],
 ];
 
 const SPECIES = /(?<=\b[A-Z]\. )[a-z]{4,}\b/g;

@@ -74,8 +74,8 @@ function sectionOf(passage: Passage, index: number, count: number): Section {
   if (passage.section !== "unlabelled") return passage.section;
   if (/©|^Copyright|^.{0,120}\b(NCT|ISRCTN)\d{8}\W*$/.test(passage.text)) return "notes";
   if (index === count - 1) return "conclusions";
+  if (AIM.test(passage.text) && index < count / 3) return "background";
   if (EFFECT.test(passage.text) && index > 0) return "results";
-  if (AIM.test(passage.text) && index < count / 2) return "background";
   if (DESIGN.test(passage.text) && index < count * 0.6) return "methods";
   if (index === count - 2 && count > 4) return "conclusions";
   return index < count / 5 ? "background" : "unlabelled";

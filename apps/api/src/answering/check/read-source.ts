@@ -29,7 +29,7 @@ export interface ReadSource {
 }
 
 function unitsNamedIn(text: string): string[] {
-  const folded = foldText(text);
+  const folded = foldText(text).replace(/\b(age[ds]?|older|younger)\b/, "years");
   const starts = [...folded.matchAll(/(?<![a-z'’/])[a-zμµ]|%/g)];
   return [
     ...new Set(starts.map(({ index }) => unitName(measureAt(folded.slice(index, index + 30))))),

@@ -26,6 +26,7 @@ function contradicts(finding: Finding, clause: string, concepts: Concept[]): boo
   const [ours = "", theirs = ""] = [stancesOf(clause, "es"), finding.stances].map((each) =>
     each.join(),
   );
+  if ([ours, theirs].includes("some,none")) return false;
   if (theirs === "none") return ours !== "none";
   // A difference that is not called significant may rightly be reported as none.
   if (ours === "none")
@@ -67,7 +68,7 @@ function sourceContradicts(source: ReadSource, clause: string): boolean {
 
   const mayBeMeant = (finding: Finding): boolean =>
     figures.some((figure) => isDistinctive(figure) && statesFigure(finding, figure)) ||
-    closeness(finding) >= closeness(closest) * (finding.stances.length > 0 ? 0.7 : 1) ||
+    closeness(finding) > closeness(closest) * (finding.stances.length > 0 ? 0.7 : 1) ||
     (finding.stances.join() === stancesOf(clause, "es").join() &&
       subjects.some(
         (each) => !each.isDrug && !shared.includes(each) && presence(each, finding.stems) === 1,
@@ -77,9 +78,11 @@ function sourceContradicts(source: ReadSource, clause: string): boolean {
 
 /** Whether every finding that a clause of the claim is clearly about says the opposite of it. */
 export function isReversed(claim: Claim, sources: ReadSource[]): boolean {
-  return clausesOf(claim.text, "es").some(
-    (clause) =>
-      stancesOf(clause, "es").length > 0 &&
-      sources.every((source) => sourceContradicts(source, clause)),
-  );
+  const clauses = clausesOf(claim.text, "es");
+  return clauses.some((clause) => {
+    if (stancesOf(clause, "es").length === 0) return false;
+    const against = sources.filter((source) => sourceContradicts(source, clause));
+    // A lone clause speaks for all its sources, where several may each rest on a different one.
+    return against.length >= (clauses.length === 1 ? 1 : sources.length);
+  });
 }

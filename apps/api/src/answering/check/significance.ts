@@ -29,7 +29,8 @@ function isSignificantAt(figures: Figure[], at: number): boolean | null {
 }
 
 function isClauseMisstated(clause: string, passages: ReadText[], isHedged: boolean): boolean {
-  const [stance] = stancesOf(clause, "es");
+  const [stance, other] = stancesOf(clause, "es");
+  if (other === "none") return false;
   const results = readClaim(clause).figures.filter((each) => isDistinctive(each) && !isCount(each));
   if (!stance || results.length === 0 || (stance !== "none" && isHedged)) return false;
   if (stance === "none" && /\b(mayor|menor|más|menos)\b.* que\b/.test(clause)) return false;

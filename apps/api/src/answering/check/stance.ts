@@ -29,7 +29,7 @@ const CUES: Record<Language, Record<Stance | "doubt", RegExp>> = {
   },
   en: {
     doubt:
-      words(`whether uncertain unclear insufficient non-?inferior(?:ity)? not_(?:inferior|only) trend tended
+      words(`whether uncertain unclear insufficient non-?inferior(?:ity)? not_(?:inferior|only) trend tended than_(?:the_)?(?:anticipated|expected|predicted)
       hypothesi[sz]ed? aim(?:ed|s)? to_(?:determine|assess|evaluate|compare|investigate|examine)`),
     none: words(`(?<!(?:versus|vs\\.?|compared_(?:to|with)|than|or)_(?:the_)?)no not neither nor none non-?significant(?:ly)? insignificant similar(?:ly(?!,))? comparable equivalent
       equal(?:ly)? same unchanged unaffected failed_to as_effective without_(?:an?y?_)?(?:significant|[a-z]+ing)`),
@@ -51,14 +51,14 @@ export function stancesOf(clause: string, language: Language): Stance[] {
   if (cues.doubt.test(text)) return [];
   // In "significantly better than those not treated", the negation is not the finding's.
   const denial = cues.none.exec(text);
-  if (denial) return /significa/.test(text.slice(0, denial.index)) ? [] : ["none"];
+  if (denial) return /significa/.test(text.slice(0, denial.index)) ? ["some", "none"] : ["none"];
   const directions = DIRECTIONS.filter((direction) => cues[direction].test(text));
   return directions.length === 0 && cues.some.test(text) ? ["some"] : directions;
 }
 
 const CLAUSE_BREAK: Record<Language, RegExp> = {
-  es: /;(?![^()]*\))|,? (?:pero|aunque|mientras que) |,? (?=sin \p{L}+r )|, y | y (?=no |a ningun)/u,
-  en: /;(?![^()[\]]{0,200}[)\]])|,? (?:but|whereas|while|although|though|despite) |,? (?=without |with no |and (?:no|did not|there) )/,
+  es: /;(?![^()]*\))|,? (?:pero|aunque|salvo|excepto|mientras que) |,? (?=sin \p{L}+r )|, y | y (?=no |a ningun)/u,
+  en: /;(?![^()[\]]{0,200}[)\]])|,? (?:but|whereas|while|although|though|despite|except) |,? (?=without |with no |and (?:no|did not|there) )/,
 };
 
 export function clausesOf(sentence: string, language: Language): string[] {

@@ -33,6 +33,9 @@ function conversion(claimed: Figure, stated: Figure, units: string[]): number | 
   if (ours.kind === "people") return mayBeCount ? 1 : null;
   if (!theirs) {
     // An abstract often names a unit once and then gives bare numbers.
+    const isInRange =
+      /\d ?(-|to|,|vs\.?) ?-?$/.test(stated.before) || /^ ?(-|to|,) ?-?\d/.test(stated.after);
+    if (ours.kind === "percent" && !isInRange && stated.values[0]?.decimals === 0) return null;
     const isImplied = units.includes(unitName(claimed)) && !COUNTED_THINGS.test(stated.after);
     return isImplied || ours.kind === "times" ? 1 : null;
   }

@@ -91,6 +91,7 @@ describe("code's check of a sentence", () => {
   });
 
   it.each([
+    ["Mortality was lower than in those who did not take it.", "La mortalidad fue menor"],
     ["Anaemia fell in under-five children.", "La anemia bajó en menores de cinco años"],
     ["Fewer had no nausea on it (49% vs 81%, P<0.01).", "El 81 % no tuvo náuseas"],
     ["Harms were similar, except for rash, which was less frequent.", "Hubo menos exantema"],
@@ -101,6 +102,17 @@ describe("code's check of a sentence", () => {
   ])("is not misled by: %s", (abstract, claim) => {
     expect(examinerOf([aPaper({ abstract })])(`${claim} [1].`).dropped).toBeUndefined();
   });
+
+  it.each(["3 mg/kg", "2 mg al día", "2 minutos"])(
+    "takes no stray bare number for %s",
+    (figure) => {
+      const abstract =
+        "We gave 3 microgram.kg-1, 0.15 mg.kg-1 or 2 mg weekly. Two woke in 9.6 (2.8) min.";
+      expect(examinerOf([aPaper({ abstract })])(`Fueron ${figure} [1].`)).toEqual({
+        dropped: "figures",
+      });
+    },
+  );
 
   it("gives no passage rather than a doubtful one", () => {
     expect(passageOf(examine("La prednisona es barata y fácil de conseguir [1]."))).toBeNull();

@@ -25,20 +25,30 @@ function sameValue({ amount, decimals }: Value, stated: number, claimed: Figure)
   return Math.abs(amount - stated) <= 10 ** -decimals / 2 + 1e-9 && isNear(amount, stated, 0.15);
 }
 
+/**
+ * An abstract often names a unit once and then gives bare numbers. It does not do so for a dose,
+ * and a bare whole number that is small or would be a percentage is too likely a coincidence.
+ */
+function impliesUnit(claimed: Figure, bare: Figure, units: string[]): boolean {
+  const isDose =
+    claimed.per?.kind === "mass" || (claimed.timesADay && claimed.unit?.kind === "mass");
+  if (isDose || !units.includes(unitName(claimed)) || COUNTED_THINGS.test(bare.after)) return false;
+  const isTelling = claimed.values.every(
+    ({ amount, decimals }) => decimals > 0 || (amount > 20 && claimed.unit?.kind !== "percent"),
+  );
+  const isInRange =
+    /\d ?(-|to|,|vs\.?) ?-?$/.test(bare.before) ||
+    /^ ?(-|to|,|[([][a-z ,]*) ?-?\d/.test(bare.after);
+  return isTelling || (isInRange && bare.values[0]?.decimals === 0);
+}
+
 /** What a stated amount is multiplied by to be in the claim's unit; null when they differ in kind. */
 function conversion(claimed: Figure, stated: Figure, units: string[]): number | null {
   const [ours, theirs] = [claimed.unit, stated.unit];
   const mayBeCount = !theirs || theirs.kind === "people" || stated.sharesUnit;
   if (!ours) return mayBeCount || !COUNTED_THINGS.test(claimed.after) ? 1 : null;
   if (ours.kind === "people") return mayBeCount ? 1 : null;
-  if (!theirs) {
-    // An abstract often names a unit once and then gives bare numbers.
-    const isInRange =
-      /\d ?(-|to|,|vs\.?) ?-?$/.test(stated.before) || /^ ?(-|to|,) ?-?\d/.test(stated.after);
-    if (ours.kind === "percent" && !isInRange && stated.values[0]?.decimals === 0) return null;
-    const isImplied = units.includes(unitName(claimed)) && !COUNTED_THINGS.test(stated.after);
-    return isImplied || ours.kind === "times" ? 1 : null;
-  }
+  if (!theirs) return ours.kind === "times" || impliesUnit(claimed, stated, units) ? 1 : null;
   if (ours.kind !== theirs.kind) return null;
   if (claimed.per?.kind === stated.per?.kind) {
     return (theirs.size / ours.size) * ((claimed.per?.size ?? 1) / (stated.per?.size ?? 1));

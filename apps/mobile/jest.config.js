@@ -5,6 +5,7 @@ const UNCOMPILED = [
   "standard-navigation",
   "lucide-react-native",
   "@shopify/flash-list",
+  "@gorhom",
 ];
 
 module.exports = {

@@ -4,7 +4,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SharedLinkCard } from "@/components/sharing/SharedLinkCard";
-import { ListFailure, ListLoading, Notice, Page, StatusPanel, TopBar } from "@/components/ui";
+import {
+  ListCell,
+  ListFailure,
+  ListLoading,
+  Notice,
+  Page,
+  StatusPanel,
+  TopBar,
+} from "@/components/ui";
 import { useBottomClearance } from "@/hooks/useBottomClearance";
 import { useGoBack } from "@/hooks/useGoBack";
 import { useSharedLinks } from "@/hooks/useSharedLinks";
@@ -29,6 +37,7 @@ export function SharedLinksScreen(): ReactElement {
       <FlashList
         data={links.data}
         keyExtractor={(link) => link.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <SharedLinkCard link={item} ending={item.ending} />}
         ListHeaderComponent={<Notice text={t("list.intro")} style={styles.intro} />}
         ListEmptyComponent={withoutLinks()}

@@ -48,13 +48,14 @@ export function openUserSpace(
     for (const id of deletedIds) void queryClient.resetQueries({ queryKey: cacheKeys.query(id) });
   }
 
+  // Opened first so that it is read first, and a deleted row does not flash at launch.
+  const outbox = createOutbox(storage);
   const history: HistoryReplica = createHistoryReplica({
     api,
     storage,
     onPulled: refreshOpenAnswers,
   });
   const thesis = createThesisReplica({ api, storage });
-  const outbox = createOutbox(storage);
   const sync = createSync({
     api,
     outbox,

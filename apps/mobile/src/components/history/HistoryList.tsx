@@ -4,7 +4,7 @@ import { format } from "date-fns/format";
 import { es } from "date-fns/locale/es";
 import { memo, useCallback, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { GroupLabel } from "@/components/ui";
+import { GroupLabel, ListCell } from "@/components/ui";
 import { useBottomClearance } from "@/hooks/useBottomClearance";
 import { useRemovals } from "@/hooks/useRemovals";
 import type { HistoryRow } from "@/lib/history-rows";
@@ -57,6 +57,7 @@ export const HistoryList = memo(function HistoryList({ rows, onRefresh }: Props)
     <FlashList
       ref={list}
       data={rows}
+      CellRendererComponent={ListCell}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}

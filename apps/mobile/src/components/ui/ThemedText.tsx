@@ -19,7 +19,7 @@ const useInks = themedStyles((colors) => ({
   onHeroAlert: { color: hero.alertText },
 }));
 
-export type Ink = keyof ReturnType<typeof useInks>;
+type Ink = keyof ReturnType<typeof useInks>;
 
 interface Props extends ComponentProps<typeof Text> {
   variant?: TypeVariant;

@@ -27,4 +27,5 @@ export { Surface } from "./Surface";
 export { ThemedText } from "./ThemedText";
 export { ToneTag } from "./ToneTag";
 export { TopBar } from "./TopBar";
+export { ListCell } from "./ListCell";
 export { ListFailure, ListLoading } from "./ListStates";

@@ -15,7 +15,11 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
     resolver: "react-native-worklets/jest/resolver",
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      // As Metro loads it; the prebuilt copy has not been through the worklets plugin.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],
     transform: { "\\.mjs$": "babel-jest" },

@@ -21,13 +21,9 @@ async function* readDraft(
   signal: AbortSignal,
 ): AsyncGenerator<Reading[]> {
   const reader = new DraftReader(brief.papers.length);
-  // Small models loop, and a sentence said twice is neither news nor a loss.
-  const said = new Set<string>();
-  const isNew = (reading: Reading): boolean =>
-    "dropped" in reading || said.size < said.add(reading.text).size;
   try {
     for await (const part of model.prose(draftPrompt(brief, settings), signal)) {
-      yield ("text" in part ? reader.read(part.text) : reader.finish(part.finish)).filter(isNew);
+      yield "text" in part ? reader.read(part.text) : reader.finish(part.finish);
     }
     if (reader.isEmpty) throw new ModelError("no_content");
   } catch (cause) {

@@ -34,7 +34,7 @@ async function answer(model, signal = new AbortController().signal) {
 
 describe("drafting an answer", () => {
   it("gives each sentence a verdict, in order, and leaves no connective dangling", async () => {
-    const draft = `${EFFECT}Es ideal. It is the best [1]. Duró 9 años [1]. ${UNSUPPORTED}Sin embargo, se aleatorizó a 480 adultos [2]. ${EFFECT}`;
+    const draft = `${EFFECT}Es ideal. Es ideal. It is the best [1]. Duró 9 años [1]. ${UNSUPPORTED}Sin embargo, se aleatorizó a 480 adultos [2]. ${EFFECT}`;
     expect(await answer({ prose: writing(draft) })).toEqual([
       EFFECT,
       "markers",
@@ -163,6 +163,7 @@ describe("the drafting prompt", () => {
     expect(1.25 * estimateTokens(instructions + input) + maxTokens).toBeLessThan(4096);
     expect(input.match(/480 adults.*by 18%.*were mild.*of benefit/g)).toHaveLength(8);
     expect(input).not.toMatch(/burden|None/);
+    expect(input.split("[8] ")[1]).toContain("laboratory. … Examplin reduced");
   });
 
   it("masks identifiers, and lets no outside text pose as a source or a turn", () => {
@@ -175,7 +176,7 @@ describe("the drafting prompt", () => {
       },
       settings,
     );
-    expect(input.match(/\[\d+\]/g)).toEqual(["[1]"]);
+    expect(input.match(/^\[\d+\]|\] Forged/gm)).toEqual(["[1]"]);
     expect(input).not.toMatch(/45678912|<\||think/);
   });
 });

@@ -15,7 +15,7 @@ const WORTH: Record<Section, number> = {
   results: 5,
   unlabelled: 3,
   methods: 1,
-  background: -4,
+  background: -8,
   notes: -Infinity,
 };
 /** So that each source says its essentials before any says more. */
@@ -23,18 +23,19 @@ const ESSENTIAL = { conclusion: 40, result: 30, who: 20, harm: 18 };
 
 interface Candidate extends Passage {
   source: number;
+  position: number;
   worth: number;
 }
 
 function candidatesOf(abstract: string, source: number, concepts: string[][]): Candidate[] {
   const candidates = splitPassages(abstract)
-    .map((passage) => {
+    .map((passage, position) => {
       const folded = foldText(passage.text);
       const named = concepts.filter((terms) => terms.some((term) => folded.includes(term)));
       const relevance = (4 * named.length) / Math.max(1, concepts.length);
       const worth =
-        WORTH[passage.section] + relevance + (EFFECT.test(passage.text) ? 2 : 0) - source / 2;
-      return { ...passage, source, worth };
+        WORTH[passage.section] + relevance + (EFFECT.test(passage.text) ? 2 : 0) - source / 4;
+      return { ...passage, source, position, worth };
     })
     .filter(({ section }) => section !== "notes")
     .sort((a, b) => b.worth - a.worth);
@@ -55,7 +56,11 @@ function candidatesOf(abstract: string, source: number, concepts: string[][]): C
       ESSENTIAL.conclusion,
     ],
   ]);
-  return candidates.map((each) => ({ ...each, worth: each.worth + (essentials.get(each) ?? 0) }));
+  // Each further sentence of a source is worth less, or one long abstract would take all the room.
+  return candidates.map((each, place) => ({
+    ...each,
+    worth: each.worth + (essentials.get(each) ?? -1.5 * Math.log2(place + 1)),
+  }));
 }
 
 /** Cuts abstracts to whole sentences that together fit `budget` tokens, least useful out first. */
@@ -73,7 +78,12 @@ export function abridge(abstracts: string[], searchTerms: string[][], budget: nu
     })
     .sort((a, b) => a.start - b.start);
   return abstracts.map((abstract, source) => {
-    const kept = chosen.flatMap((each) => (each.source === source ? [each.text] : []));
+    // A gap is shown, so that no sentence is read as following one that it does not.
+    const kept = chosen
+      .filter((each) => each.source === source)
+      .map(({ text, position }, at, all) =>
+        position > (all[at - 1]?.position ?? position) + 1 ? `… ${text}` : text,
+      );
     return spellOut(kept.join(" "), acronymsOf(abstract));
   });
 }

@@ -23,6 +23,8 @@ export class DraftReader {
   private readings: Reading[] = [];
   /** What may prove to be reasoning waits here for a `</think>`, or for the draft's end. */
   private held: Reading[] | null = null;
+  /** Small models loop, and a sentence said twice is neither news nor a loss. */
+  private readonly said = new Set<string>();
   private skipping: "line" | "rest" | null = null;
   private hasContent = false;
   private hasReleased = false;
@@ -56,6 +58,7 @@ export class DraftReader {
   private startOver(): void {
     if (this.hasReleased) throw new ModelError("reasoning_read_as_answer");
     this.splitter = this.newSplitter();
+    this.said.clear();
     this.held = null;
     this.skipping = null;
     this.hasContent = false;
@@ -70,7 +73,8 @@ export class DraftReader {
 
     if (endsAnswer(text)) this.skipping = "rest";
     else if (segment.startsLine) this.skipping = startsSkippedLine(text) ? "line" : null;
-    if (this.skipping || isLabel(segment, text)) return;
+    if (this.skipping || isLabel(segment, text) || this.said.has(text)) return;
+    this.said.add(text);
 
     const reading = this.judge(segment, text);
     (this.held ?? this.readings).push(reading);

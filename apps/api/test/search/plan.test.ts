@@ -17,6 +17,7 @@ describe("planning", () => {
     ["separates", [["miltefosine", "cutaneous leishmaniasis"]]],
     ["translates", [["miltefosina"], ["la uta"]]],
     ["replaces an echo as", [["¿Sirve la miltefosina para la uta?"], ["sirve la miltefosina"]]],
+    ["ignores placeholders in", [["term", "synonym"], ["string"]]],
     ["overrules a refusal as", []],
   ])("%s the model's plan", async (_, concepts) => {
     const question = "¿Sirve la miltefosina para la uta?";
@@ -38,6 +39,22 @@ describe("planning", () => {
     expect(listed.sought.slice(0, 2)).toEqual(["enalapril", "hypertension"]);
     const described = await find({ question: "levotiroxina en hipotiroidismo subclínico" });
     expect(described.sought).toEqual(["levothyroxine", "subclinical hypothyroidism"]);
+  });
+
+  it("takes no other drug for a synonym", async () => {
+    const { searchTerms } = await find({ plan: { concepts: [["metformin", "insulin"]] } });
+    expect(searchTerms[0]).toEqual(["metformin"]);
+  });
+
+  it("searches for a case note's question and not for its history", async () => {
+    const history = "Varón con HTA y DM2, toma losartán y metformina";
+    const plan = { concepts: [["colchicine"], ["gout"]] };
+    for (const scene of [
+      { question: `${history}. ¿Colchicina para su gota?` },
+      { question: `${history}, colchicina para su gota`, plan },
+    ]) {
+      expect((await find(scene)).sought).toEqual(["colchicine", "gout"]);
+    }
   });
 
   it("searches nothing for a question that is not about health", async () => {

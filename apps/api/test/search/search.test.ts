@@ -43,6 +43,16 @@ describe("broadening", () => {
     expect((await find({ question, pubmed: [only] })).titles).toEqual([]);
   });
 
+  it("drops a concept that the model made up", async () => {
+    const pubmed = (round: number) =>
+      round === 0 ? [] : ["gout", "gout flares", "yoga"].map((title) => about(title));
+    const plan = { concepts: [["gout"], ["yoga"]] };
+    expect((await find({ question: "la gota", plan, pubmed })).titles).toEqual([
+      "gout",
+      "gout flares",
+    ]);
+  });
+
   it("seeks a drug class by its members too", async () => {
     const { searches, searchTerms } = await find({ question: "ISRS en EPOC" });
     expect(searches.pubmed[0]!.concepts[0]).toContain("sertraline");

@@ -15,7 +15,7 @@ const CLUES: [points: number, clue: RegExp][] = [
     2,
     anyOf(
       "(no|ni|apenas|cuesta) ((se|me|nos|l[eoa]|pued*|podemos|logra|quiere|ni) ){0,3}(mueve|mover*|levanta*|despiert*|despertar*|reaccion*|habla*|entiende|reconoce|llora*|abr* (los|sus) ojos|pararse|parar(me)?(?= $| y)|doblar el cuello|articular|sonreir|mantener* (despiert[oa]|en pie)|sostener*|tragar|pasar (la )?saliva|toser|ve|veo|ver|siente|orina*|lacta*)",
-      "arrastra*|paraliz*|torci*|chuec[oa]|se (le|me) traba|medio cuerpo|mitad del? (cuerpo|la cara)|un lado del? (cuerpo|la cara)|perdi* (la )?(fuerza|vista|habla)",
+      "arrastra*|paraliz*|torci*|chuec[oa]|se (le|me) (traba|cae el (brazo|labio))|trabad[oa]|medio cuerpo|mitad del? (cuerpo|la cara)|un lado del? (cuerpo|la cara)|perdi* (la )?(fuerza|vista|habla)|dej[eo] de (ver|hablar|mover*|sentir|responder|orinar)|(quede|quedo) cieg[oa]",
     ),
   ],
   // Shock
@@ -41,7 +41,7 @@ const CLUES: [points: number, clue: RegExp][] = [
   [
     2,
     anyOf(
-      "(sin|falta( el| de)?|jala*|entra( el)?) aire|ahog*|asfixi*|ator*|atragant*|agitad[oa]|agita|boque*|jade*|respira|respirando|respirar|(oximetro|oxigeno) ~ [4-8][0-9]",
+      "(sin|falta( el| de)?|jala*|entra( el)?) aire|ahog*|asfixi*|ator(o|a*)|atragant*|agitad[oa]|agita|boque*|jade*|respira|respirando|respirar|(oximetro|oxigeno) ~ [4-8][0-9]",
     ),
   ],
   // Blood, fits and childbirth
@@ -51,7 +51,12 @@ const CLUES: [points: number, clue: RegExp][] = [
       "sangra*|(?<! (analisis|examen|prueba|tipo) de | en (la )?)sangre|empap*|coagulos|charco|(caca|heces|deposicion*|popo|vomit*) ~ (negr*|cafe)",
     ),
   ],
-  [2, anyOf("(dio|dando|da|tiene|con) (un |otro )?ataque|tiembla|temblando|sacud*|convulsiono")],
+  [
+    2,
+    anyOf(
+      "(dio|dando|da|tiene|con) (un |otro )?ataque|tiembla(?! (el|la|las) (parpado|ojo|manos?))|temblando|sacud*|convulsiono",
+    ),
+  ],
   [
     2,
     anyOf(
@@ -75,7 +80,7 @@ const CLUES: [points: number, clue: RegExp][] = [
   [
     2,
     anyOf(
-      "explot*|incendio|quemad[oa]|quem[oe]|choco|chocaron|chocamos|volco|volcadura|aplasto|atrapad[oa]|derrumbe|huaico|sepultad[oa]|cayo ~ encima|(cayo|caido|cai) de cabeza|(caballo|toro) ~ (pateo|corneo|tumbo)|corneo|embistio|arrollo|machetazo|atraveso|pirotecnic*|cohete*|clav(o|ad[oa])|incrust*|hueso ~ (afuera|salid[oa])|balazo|disparo|rayo|descarga|destrozo|(abrio|rompio|partio) la cabeza|abejas?|avispas?|drogad[oa]|(tomo|metio|consumio|jalo|inyecto|mezclo) ~ (algo|enter[oa]|por (error|equivocacion|accidente)|de mas|liquido|drogas?|coca|cocaina|extasis|tusi|ghb|heroina|fentanilo|pepas|pastillas)",
+      "explot*|incendio|quemad[oa]|quem[oe]|choco|chocaron|chocamos|volco|volcadura|aplasto|atrapad[oa]|derrumbe|(bajo el|debajo del|trago) agua|sumergid[oa]|huaico|sepultad[oa]|cayo ~ encima|(cayo|caido|cai) de cabeza|(caballo|toro) ~ (pateo|corneo|tumbo)|corneo|embistio|arrollo|machetazo|atraveso|pirotecnic*|cohete*|clav(o|ad[oa])|incrust*|hueso ~ (afuera|salid[oa])|balazo|disparo|rayo|descarga|destrozo|(abrio|rompio|partio) la cabeza|abejas?|avispas?|drogad[oa]|(tomo|metio|consumio|jalo|inyecto|mezclo) ~ (algo|enter[oa]|por (error|equivocacion|accidente)|de mas|liquido|drogas?|coca|cocaina|extasis|tusi|ghb|heroina|fentanilo|pepas|pastillas)",
     ),
   ],
   [
@@ -90,12 +95,19 @@ const CLUES: [points: number, clue: RegExp][] = [
       "cayo|caido|cai|golpe*|cort[oe]|trago|metio|pic(o|aron)|mordi(o|eron)|inyeccion|ampolla|fumig*|humo|gas",
     ),
   ],
-  // Lesser signs
-  [1, anyOf("hinch*|ronchas")],
   [
     1,
     anyOf(
-      "fiebre|mare*|vomit*|nauseas|adormec*|entumec*|debil|borros[oa]|veo? doble|babea*|decaid[oa]|aliento",
+      "alergic[oa] ~ (comio|comi|tomo|tome|pusieron|pico)|(comio|comi|comer) ~ (mariscos|langostinos|camarones|mani)",
+    ),
+  ],
+  [2, anyOf("(presion|pa) (de |en |alta )?(1[6-9][0-9]|2[0-9]{2}|[5-7][0-9])")],
+  // Lesser signs
+  [1, anyOf("hinch*|ronchas|enronch*|ronc[oa]")],
+  [
+    1,
+    anyOf(
+      "fiebre|mare*|vomit*|nauseas|adormec*|entumec*|debil|borros[oa]|nubla*|lucecitas|zumb*|veo? doble|babea*|decaid[oa]|aliento",
     ),
   ],
   [
@@ -110,7 +122,12 @@ const CLUES: [points: number, clue: RegExp][] = [
       "de (repente|pronto|golpe|la nada|un momento a otro)|subit*|brusc*|acab[ao] de|ahorita|# (min|minutos)|hace ~ (horas?|rato|ratito)",
     ),
   ],
-  [1, anyOf("beb*|wawa|rn|recien nacid[oa]|gestante|embaraz*|puerpera|dio? a luz")],
+  [
+    1,
+    anyOf(
+      "beb(es?|a|it[oa]|ecit[oa])|wawa|rn|recien nacid[oa]|gestante|embaraz*|puerpera|dio? a luz|est(a|oy) (de|con) # (meses|semanas)|(tengo|tiene) [234][0-9] semanas",
+    ),
+  ],
   [
     1,
     anyOf(

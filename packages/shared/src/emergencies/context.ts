@@ -1,7 +1,7 @@
 import { anyOf } from "./phrases";
 
 const RELATIVE =
-  "(hij|herman|abuel|espos|sobrin|niet|prim|amig|vecin|suegr|cunad|companer|enamorad|novi|nin|chibol|viej|ti|alumn|ahijad)(it)?[oa]s?|beb*|wawa|mam[ai]*|pap[ai]*|madre|padre|padrastro|marido|mujer|senora|pareja|ex|conviviente|pata|causa|familiar|paciente|nen[ea]|abue|yerno|nuera|hijastr[oa]|madrina|padrino|compadre|comadre|jef[ea]|roommate|inquilin[oa]|pequen*";
+  "(hij|herman|abuel|espos|sobrin|niet|prim|amig|vecin|suegr|cunad|companer|enamorad|novi|nin|chibol|viej|ti|alumn|ahijad)(it)?[oa]s?|beb(es?|a|it[oa]|ecit[oa])|wawa|recien nacid[oa]|mam[ai]*|pap[ai]*|madre|padre|padrastro|marido|mujer|senora|pareja|ex|conviviente|pata|causa|familiar|paciente|nen[ea]|abue|yerno|nuera|hijastr[oa]|madrina|padrino|compadre|comadre|jef[ea]|roommate|inquilin[oa]|pequen*";
 const PATIENT =
   "paciente|pcte|pte|px|varon|mujer|hombre|senora?|nin[oa]|lactante|bebe|rn|recien nacido|neonato|gestante|embarazada|puerpera|primigesta|multipara|nulipara|escolar|preescolar|prematuro|masculino|femenina|adulto|diabetic[oa]|cirrotic[oa]|asmatic[oa]|post ?operad[oa]|minero|adolescente|joven|chic[oa]|ancian[oa]|adulto mayor|obrero|agricultor|trabajador|turista|motociclista|persona|menor";
 
@@ -23,7 +23,7 @@ export const A_CASE = anyOf(
 );
 
 /** Told of someone who goes unnamed: "se cayó y no se levanta". */
-export const BEFALLS = anyOf("(?<=^ )(se|me|le|esta|no|tiene|sigue)|se le|se ha");
+export const BEFALLS = anyOf("(?<=^ )(ya|se|me|le|esta|no|tiene|sigue)|se le|se ha");
 
 export const RIGHT_NOW = anyOf(
   "ahorita|ahora|en este momento|acaba(n|mos)? de|acabo de|recien(?! nacid)|de (repente|pronto|la nada|un momento a otro)",
@@ -35,13 +35,13 @@ export const RIGHT_NOW = anyOf(
 export const STUDY = anyOf(
   "tesis|monografia|examen de|enam|exposicion de|seminario|charla|clase de|curso de|simulacros?|caso clinico|estudios?|articulos?|papers?|literatura|bibliografia|evidencia|ensayos?|meta ?analisis|revision|guias?|consenso",
   "prevalencia|incidencia|epidemiologia|tasas?|frecuencia de|factores|fisiopatologia|mecanismos?|etiologia|definicion|clasificacion|criterios|escalas?|pronostico|predictor*|mortalidad|sobrevida|supervivencia|secuelas",
-  "eficacia|efectividad|sensibilidad|especificidad|utilidad|versus|vs|diferencias?|diferencial|asociacion|relacion entre|prevencion|prevenir|tamizaje|reducen?|aumentan? el riesgo|riesgo de|primera linea|de eleccion",
+  "eficacia|efectividad|sensibilidad|especificidad|utilidad|versus|vs|diferencias?|diferencial|asociacion|relacion entre|prevencion|prevenir|tamizaje|reducen?|(causan?|producen?|se asocian?)(?<! (mi|su) causa)|aumentan? el riesgo|riesgo de|primera linea|de eleccion",
   "en (los |las )?(pacientes|adultos|ninos|lactantes|gestantes|adolescentes|mujeres|personas|ancianos|neonatos|estudiantes|pediatria)",
   "(?<=^ )(manejo|tratamiento|abordaje|protocolo|algoritmo|causas|signos|sintomas|complicaciones|indicaciones|que es|que significa|por que|cual(es)? (es|son)(?! (la|el) (forma|manera|metodo))|como se|cuando se)",
 );
 
 export const LONG_AGO_OR_SUPPOSED = anyOf(
-  "(?<!desde )hace ~ (anos?|mes|meses|semanas)|(ano|mes|semana) pasad[oa]|antecedentes? de|historia de|cuando era|murio de|fallecio|de (nin[oa]|joven)",
+  "(?<!desde )hace ~ (anos?|mes|meses|semanas)|(ano|mes|semana) pasad[oa]|antecedentes? de|historia de|(en|desde) (el )?(19|20)[0-9]{2}|cuando era|murio de|fallecio|de (nin[oa]|joven)",
   "ya (esta bien|estoy bien|se recupero|paso)|(ahora|actualmente|ya) (esta )?estable|de alta|rehabilitacion",
   `si (alguien|una? (${PATIENT}))`,
   "post (infarto|iam|acv|ictus)|(infarto|iam|acv|ictus) (previo|antiguo)|secuelas?|viene a control|en consultorio|asintomatic[oa]",

@@ -8,14 +8,14 @@ const IS_OR_WILL =
 const ASSAULT =
   "((peg|golpe|maltrat|ahorc|estrangul|asfixi|pate|amenaz|encerr|viol|manose|forz|arrastr|cachete|chanc|masacr)(an?|o|aba|ado|ando|ar)|agred(e|io|ido|iendo)|matando|matar|encierra|fuerza a|persigue|persiguiendo|acosa)";
 const BLOWS =
-  "(dio|dado|tiro|metio|agarro a) ~ (punet*|patadas?|golpes|golpiza|paliza|cachetad*|correazos)";
+  "(dio|dado|tiro|metio|agarro a) ~ (punet*|patadas?|golpes|golpiza|paliza|cachetad*|correazos)|(tiro|avento|empujo|lanzo|estrello) (contra|al (suelo|piso)|por las escaleras)";
 const NO_ILLNESS =
   "(?! (la|el|de|una?) (aborto|parto|gripe|covid|tos|resfrio|varicela|infeccion|herpes))";
 
 export const VIOLENCE: Signs = {
   happening: anyOf(
     `${AGGRESSOR} ~ ~ ${VICTIM} (${IS_OR_WILL} )?(${ASSAULT}|${BLOWS})${NO_ILLNESS}`,
-    `${AGGRESSOR} (${IS_OR_WILL} )?(${ASSAULT} a|abus(a|o|ado|ando) de (mi|su|ella|el|la nina)|(matar|pegar|golpear|violar|ahorcar)(me|la|nos)|(me|la) toca(ba)?)`,
+    `${AGGRESSOR} (${IS_OR_WILL} )?(${ASSAULT} a|abus(a|o|ado|ando) de (mi|su|ella|el|la nina)|(matar|pegar|golpear|violar|ahorcar|estrangular|asfixiar|quemar|apunalar|atacar|agredir|forzar)(me|la|nos)|(me|la) toca(ba)?)`,
     `${AGGRESSOR} ~ (saco|tiene|agarro) una? (cuchillo|machete|pistola|arma)(?! clavad)|${AGGRESSOR} (esta|se puso|llego) ~ violent[oa]`,
     `(me|nos) ${IS_OR_WILL} ${ASSAULT}(?<! (esta matando|va a matar))|estan ${ASSAULT} al?|(me|nos) (pegan|golpean|maltratan|pegaron|golpearon|drogaron|secuestraron)`,
     "violaron|(fui|sido|acaba de ser) (violad|abusad|agredid)[oa]|acaban? de (violar*|pegarme|golpearme)|abus(o|aron|ando|a) (sexualmente )?de (mi|ella)|(oblig|forz)[ao] a tener (relaciones|sexo)|toc(a|o|aron) (sus|mis) partes",

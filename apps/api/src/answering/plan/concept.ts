@@ -7,11 +7,18 @@ export interface Concept extends Standing {
   terms: string[];
 }
 
+export const isDrug = ({ weight }: Standing): boolean => weight === 1;
+
 /** A drug, condition, procedure or symptom: enough to be what a question is about. */
 export const isTopic = ({ weight }: Standing): boolean => weight >= 0.6;
 
 /** A topic, population or outcome. Lesser words, such as "efficacy", only order the results. */
-export const narrowsSearch = ({ weight }: Standing): boolean => weight >= 0.4;
+export const narrowsSearch = ({ weight }: Standing): boolean => weight >= DOUBTFUL;
+
+/** The weight of what is asked for at first, and is the first to go when broadening. */
+export const DOUBTFUL = 0.4;
+/** The weight of what only orders the results. */
+export const ASIDE = 0.3;
 
 export function heaviestFirst<Item extends Standing>(items: Item[]): Item[] {
   return items.toSorted((a, b) => b.weight - a.weight);

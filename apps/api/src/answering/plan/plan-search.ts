@@ -2,11 +2,11 @@ import { maskIdentifiers } from "@sustento/shared";
 import type { LanguageModel } from "../../model/language-model";
 import type { Services } from "../../services";
 import { AnswerFailure } from "../answer-failure";
-import { readTerms, type Reading } from "../glossary/read-terms";
+import type { Reading } from "../glossary/read-terms";
 import { askModel, type Asked, type ModelPlan } from "./ask-model";
 import { combinePlans } from "./combine-plans";
 import { isTopic, type Concept } from "./concept";
-import { glossaryPlan } from "./glossary-plan";
+import { glossaryPlan, readQuestion } from "./glossary-plan";
 import { acceptRestatement, restateInCode } from "./restate";
 import { screenTerms } from "./screen-terms";
 
@@ -71,11 +71,11 @@ export async function planSearch(
     : undefined;
   const ours = earlierQuestion ? restateInCode(question, earlierQuestion) : null;
   const asked = { question, earlierQuestion };
-  const reply = await consultModel(planner, asked, readTerms(ours ?? question), signal);
+  const reply = await consultModel(planner, asked, readQuestion(ours ?? question), signal);
 
   const restatement =
     ours && reply?.restatement ? acceptRestatement(reply.restatement, question, ours) : ours;
-  const reading = readTerms(restatement ?? question);
+  const reading = readQuestion(restatement ?? question);
   const allTyped = `${typed.earlierQuestion ?? ""}\n${typed.question}`;
   const concepts = chooseConcepts(reply, reading, allTyped);
   return { concepts, unknownWords: reading.unknownWords, restatement };

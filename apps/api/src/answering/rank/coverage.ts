@@ -1,5 +1,5 @@
 import { stemsOf } from "../glossary/stems";
-import { facetsOf, isTopic, narrowsSearch, type Concept } from "../plan/concept";
+import { DOUBTFUL, facetsOf, isTopic, type Concept } from "../plan/concept";
 import type { Candidate } from "./merge-hits";
 
 /** The `presence` of a term with two of its three words, and with one of its two. */
@@ -36,6 +36,8 @@ export function coverage(candidate: Candidate, concepts: Concept[]): number {
   return covered / total;
 }
 
+const isCertain = ({ weight }: Concept): boolean => weight > DOUBTFUL;
+
 /** A broadened search's paper must speak of two of the question's concepts, and of two sides. */
 function staysOnTopic(candidate: Candidate, concepts: Concept[]): boolean {
   const body = bodyOf(candidate);
@@ -43,7 +45,7 @@ function staysOnTopic(candidate: Candidate, concepts: Concept[]): boolean {
     (concept) => presence(concept, body) >= (isTopic(concept) ? MOST_WORDS : HALF_THE_WORDS),
   );
   return (
-    present.filter(narrowsSearch).length >= 2 &&
+    present.filter(isCertain).length >= Math.min(2, concepts.filter(isCertain).length) &&
     facetsOf(present).length >= Math.min(2, facetsOf(concepts).length)
   );
 }

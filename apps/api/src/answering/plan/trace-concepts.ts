@@ -1,0 +1,76 @@
+import { lookUpEnglish } from "../glossary/entries";
+import type { Reading } from "../glossary/read-terms";
+import { stemsOf, wordsOf } from "../glossary/stems";
+import { ASIDE, holds, isDrug, narrowsSearch, type Concept } from "./concept";
+
+const MOST_PROPOSED = 6;
+const MOST_SYNONYMS = 4;
+
+const spelling = (term: string): string => stemsOf(term).join(" ");
+
+export function sharesTerm(some: string[], others: string[]): boolean {
+  const spellings = new Set(some.map(spelling));
+  return others.some((term) => spellings.has(spelling(term)));
+}
+
+/** The question's translated terms, and its long words, which English often shares. */
+function cuesOf({ terms, unknownWords }: Reading): string[] {
+  const telling = terms.filter(({ weight }) => weight >= ASIDE);
+  const words = [...telling.flatMap(({ spanish }) => wordsOf(spanish)), ...unknownWords];
+  return [...telling.flatMap(({ english }) => english), ...words.filter((word) => word.length > 6)];
+}
+
+/** A glossary concept with the model's synonyms, but for those that name something not asked. */
+function enriched(concept: Concept, synonyms: string[], cues: string[]): Concept {
+  const added = synonyms.filter((term) => {
+    const known = lookUpEnglish(term);
+    const isAnother =
+      known && (known.role !== concept.role || !narrowsSearch(known) || isDrug(known));
+    return !sharesTerm(concept.terms, [term]) && (!isAnother || holds([term], cues));
+  });
+  // What the model picks out of a patient's history is not background after all.
+  const weight = Math.max(concept.weight, lookUpEnglish(concept.terms[0] ?? "")?.weight ?? 0);
+  return { ...concept, weight, terms: [...concept.terms, ...added] };
+}
+
+function asProposed(terms: string[], position: number): Concept {
+  const known = lookUpEnglish(terms[0] ?? "");
+  return { terms, role: known?.role, weight: known?.weight ?? (position < 2 ? 0.9 : 0.5) };
+}
+
+/** A drug and its disease listed as synonyms would match papers about only one of them. */
+function mixesKinds(synonyms: string[], known: Concept[]): boolean {
+  const [first = [], ...rest] = synonyms
+    .map((term) =>
+      known.filter((concept) => narrowsSearch(concept) && holds([term], concept.terms)),
+    )
+    .filter((named) => named.length > 0)
+    .map((named) => named.map((concept) => concept.role ?? concept));
+  return rest.some((kinds) => !kinds.some((kind) => first.includes(kind)));
+}
+
+/** The model's concepts: those that the glossary can trace to the question, and the others. */
+export function traceConcepts(
+  proposed: string[][],
+  known: Concept[],
+  reading: Reading,
+): { traced: Concept[]; others: Concept[] } {
+  const cues = cuesOf(reading);
+  const traced: Concept[] = [];
+  const others: Concept[] = [];
+  for (const [position, listed] of proposed.slice(0, MOST_PROPOSED).entries()) {
+    const synonyms = [...new Set(listed)].slice(0, MOST_SYNONYMS);
+    const isThis = ({ terms }: Concept): boolean => sharesTerm(terms, synonyms);
+    if (mixesKinds(synonyms, known) || [...traced, ...others].some(isThis)) continue;
+
+    const own = asProposed(synonyms, position);
+    const same = known.find(isThis);
+    const part = known.find((concept) => narrowsSearch(concept) && holds(synonyms, concept.terms));
+    if (same) traced.push(enriched(same, synonyms, cues));
+    else if (part)
+      traced.push({ ...own, role: part.role, weight: Math.max(own.weight, part.weight) });
+    else if (holds(synonyms, cues) || holds(cues, synonyms)) traced.push(own);
+    else others.push(own);
+  }
+  return { traced, others };
+}

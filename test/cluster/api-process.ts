@@ -59,5 +59,3 @@ export async function startApiProcess(
     },
   };
 }
-
-export type ApiProcess = Awaited<ReturnType<typeof startApiProcess>>;

@@ -24,6 +24,7 @@ async function* readDraft(
   try {
     for await (const part of model.prose(draftPrompt(brief, settings), signal)) {
       yield "text" in part ? reader.read(part.text) : reader.finish(part.finish);
+      if (reader.isLooping) return;
     }
     if (reader.isEmpty) throw new ModelError("no_content");
   } catch (cause) {

@@ -92,6 +92,14 @@ describe("drafting an answer", () => {
     expect(claimsIn(prompts[0])[0]).toBe("Claim 1: ¿Sirve? Sí, fue útil [1][2].");
   });
 
+  it("stops reading a model that loops", async () => {
+    async function* prose() {
+      for (let turn = 0; turn < 10; turn++) yield { text: EFFECT };
+      throw new ModelError();
+    }
+    expect(await answer({ prose })).toEqual([EFFECT]);
+  });
+
   it("keeps nothing, and does not fail, when the sources have no answer", async () => {
     expect(await answer({ prose: writing("SIN RESPUESTA") })).toEqual([]);
     expect(await answer({ prose: writing(`Sin respuesta. ${EFFECT}`) })).toEqual([]);

@@ -41,13 +41,19 @@ export function readSource(paper: Paper, number: number): ReadSource {
   const acronyms = acronymsOf(text);
   const units = unitsNamedIn(text).filter((name) => !/time|percent/.test(name));
   const timesADay = readFigures(text, "en").flatMap((figure) => figure.timesADay ?? []);
-  const read = (words: string): ReadText => ({
-    text: words,
-    stems: stemsOf(spellOut(words, acronyms)),
-    figures: readFigures(words, "en"),
-    units: [...units, ...unitsNamedIn(words)],
-    timesADay,
-  });
+  // Each claim reads the same clauses again.
+  const known = new Map<string, ReadText>();
+  function read(words: string): ReadText {
+    const reading = known.get(words) ?? {
+      text: words,
+      stems: stemsOf(spellOut(words, acronyms)),
+      figures: readFigures(words, "en"),
+      units: [...units, ...unitsNamedIn(words)],
+      timesADay,
+    };
+    known.set(words, reading);
+    return reading;
+  }
   const title = read(paper.title);
   const passages = splitPassages(paper.abstract ?? "").map((each) => ({
     ...each,

@@ -50,10 +50,11 @@ const NAMES: [spellings: string, kind: string, size: number][] = [
     1,
   ],
 ];
-const UNITS = NAMES.map(([spellings, kind, size]) => ({
-  pattern: new RegExp(`^[ -]?${anyOf(spellings)}(?![a-z])`),
-  unit: { kind, size },
-}));
+const UNITS = NAMES.map(([, kind, size]) => ({ kind, size }));
+/** Its group n matches the name of unit n. */
+const UNIT = new RegExp(
+  `^[ -]?(?:${NAMES.map(([names]) => `(${anyOf(names)})`).join("|")})(?![a-z])`,
+);
 
 const PER = /^ ?(?:\/|per |por )/;
 const INVERSE = /^\^?\(?-1\)?/;
@@ -80,11 +81,9 @@ export interface Frequency {
 }
 
 export function unitAt(text: string): { unit: Unit; rest: string } | null {
-  for (const { pattern, unit } of UNITS) {
-    const name = pattern.exec(text)?.[0];
-    if (name) return { unit, rest: text.slice(name.length) };
-  }
-  return null;
+  const [name = "", ...groups] = UNIT.exec(text) ?? [];
+  const unit = UNITS[groups.findIndex(Boolean)];
+  return unit ? { unit, rest: text.slice(name.length) } : null;
 }
 
 export function frequenciesIn(text: string): Frequency[] {

@@ -11,6 +11,7 @@ export type Reading = { text: string } | { dropped: "markers" | "language" };
 
 const ADDRESS_OR_TAG =
   /:\/\/|\bwww\.|\w\.(com|org|net|gov|edu|pe|io|info|ly)\b|\b10\.\d{4,}\/|<\/?[a-z]+(>| [a-z]{2,}=)/i;
+const MAX_REPEATS = 3;
 const CLOSED = /[.?!]["”»')]?$/;
 
 /** Turns a model's streamed prose into whole, plain Spanish sentences with valid markers. */
@@ -25,6 +26,7 @@ export class DraftReader {
   private held: Reading[] | null = null;
   /** Small models loop, and a sentence said twice is neither news nor a loss. */
   private readonly said = new Set<string>();
+  private repeats = 0;
   private skipping: "line" | "rest" | null = null;
   private hasContent = false;
   private hasReleased = false;
@@ -51,21 +53,28 @@ export class DraftReader {
     return !this.hasContent;
   }
 
+  /** The model only repeats itself now, and would go on until its token limit. */
+  get isLooping(): boolean {
+    return this.repeats >= MAX_REPEATS && !this.held;
+  }
+
   private newSplitter(): SentenceSplitter {
     return new SentenceSplitter((segment) => this.take(segment));
   }
 
   private startOver(): void {
+    if (this.isLooping) return;
     if (this.hasReleased) throw new ModelError("reasoning_read_as_answer");
     this.splitter = this.newSplitter();
     this.said.clear();
+    this.repeats = 0;
     this.held = null;
     this.skipping = null;
     this.hasContent = false;
   }
 
   private take(segment: Segment): void {
-    if (this.skipping === "rest") return;
+    if (this.skipping === "rest" || this.isLooping) return;
     const text = plainText(segment.text, this.sourceCount);
     const opensInEnglish = !this.hasContent && !isSpanish(text);
     if (!this.hasReleased && (opensInEnglish || soundsLikeReasoning(text))) this.held ??= [];
@@ -73,8 +82,10 @@ export class DraftReader {
 
     if (endsAnswer(text)) this.skipping = "rest";
     else if (segment.startsLine) this.skipping = startsSkippedLine(text) ? "line" : null;
-    if (this.skipping || isLabel(segment, text) || this.said.has(text)) return;
+    if (this.skipping || isLabel(segment, text)) return;
+    if (this.said.has(text)) return void this.repeats++;
     this.said.add(text);
+    this.repeats = 0;
 
     const reading = this.judge(segment, text);
     (this.held ?? this.readings).push(reading);

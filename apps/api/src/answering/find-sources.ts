@@ -1,6 +1,6 @@
 import type { Filters, Origin, Paper } from "@sustento/shared";
-import { withClassMembers } from "./plan/concept";
 import { planSearch, type Planner } from "./plan/plan-search";
+import { widened } from "./plan/widen";
 import { rankPapers } from "./rank/rank-papers";
 import type { Searcher } from "./search/ask-databases";
 import { shownTerms } from "./search/rounds";
@@ -28,7 +28,7 @@ export async function findSources(
 ): Promise<Findings> {
   const plan = await planSearch(services, inquiry, signal);
   const { restatement } = plan;
-  const concepts = plan.concepts.map(withClassMembers);
+  const concepts = plan.concepts.map(widened);
   if (concepts.length === 0) {
     return { papers: [], searchTerms: [], restatement, unavailableOrigins: [] };
   }

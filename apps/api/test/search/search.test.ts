@@ -53,6 +53,13 @@ describe("broadening", () => {
     ]);
   });
 
+  it("seeks a compound outcome by its plain name too", async () => {
+    const { searches } = await find({});
+    expect(searches.pubmed[0]!.concepts[1]).toEqual(
+      expect.arrayContaining(["cardiovascular mortality", "mortality"]),
+    );
+  });
+
   it("seeks a drug class by its members too", async () => {
     const { searches, searchTerms } = await find({ question: "ISRS en EPOC" });
     expect(searches.pubmed[0]!.concepts[0]).toContain("sertraline");

@@ -1,7 +1,7 @@
 import { anyOf, type Signs } from "./phrases";
 
 const AGGRESSOR =
-  "(espos[oa]|marido|pareja|ex|conviviente|enamorad[oa]|novi[oa]|papas?|padres?|padrastro|mama|madre|madrastra|tio|primo|abuelo|cunado|suegr[oa]|hermano|vecino|hombre|senor|tipo|jefe|profesor|alguien)";
+  "(espos[oa]|marido|pareja|ex|conviviente|enamorad[oa]|novi[oa]|papas?|padres?|padrastro|mama|madre|madrastra|tio|primo|abuelo|cunado|suegr[oa]|herman[oa]|hij(astr)?[oa]|yerno|cuidadora?|companero|amigo|vecino|hombre|senor|tipo|jefe|profesor|alguien)";
 const VICTIM = "(?<! se )(me|nos|l[eoa]s?)";
 const IS_OR_WILL =
   "(han?|estan?|quieren?|quiso|acaban? de|volvio a|trato de|intento|van? a|sigue|empezo a|amenaz[ao] con)";

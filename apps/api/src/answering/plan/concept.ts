@@ -1,4 +1,3 @@
-import drugClasses from "../glossary/data/drug-classes.json";
 import { stemsOf } from "../glossary/stems";
 import type { Standing } from "../glossary/subjects";
 
@@ -48,12 +47,4 @@ export function byImportance(concepts: Concept[]): Concept[] {
     .slice(0, 2)
     .flatMap((facet) => facet.slice(0, 1));
   return [...new Set([...leaders, ...sorted])];
-}
-
-const MEMBERS = new Map<string, string>(Object.entries(drugClasses));
-
-/** A trial of sertraline may never say "SSRI", so a class is also sought by its usual drugs. */
-export function withClassMembers(concept: Concept): Concept {
-  const members = concept.terms.flatMap((term) => MEMBERS.get(term)?.split("|") ?? []);
-  return { ...concept, terms: [...new Set([...concept.terms, ...members])] };
 }

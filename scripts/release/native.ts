@@ -54,9 +54,7 @@ export function checkPrebuild(): void {
 export function checkAutolinking(): void {
   run("expo", ["install", "--check"]);
   run("expo-modules-autolinking", ["verify"]);
-  const ours = readdirSync(inApp("modules")).filter((name) =>
-    existsSync(inApp("modules", name, "expo-module.config.json")),
-  );
+  const ours = readdirSync(inApp("modules"));
   for (const platform of ["apple", "android"]) {
     const output = run("expo-modules-autolinking", ["resolve", "--json", "--platform", platform]);
     const { modules } = JSON.parse(output) as { modules: { packageName: string }[] };

@@ -61,8 +61,11 @@ export function openUserSpace(
     outbox,
     thesis,
     async pull(sent) {
-      await thesis.pull();
-      await history.pull();
+      try {
+        await thesis.pull();
+      } finally {
+        await history.pull();
+      }
       if (sent.every((edit) => edit.kind === "thesis")) return;
       void queryClient.invalidateQueries({ queryKey: cacheKeys.account });
       await queryClient.cancelQueries({ queryKey: cacheKeys.shares });

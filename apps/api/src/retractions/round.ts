@@ -6,6 +6,8 @@ import { checkBatch, keysAfter } from "./check-batch";
 
 const MAX_BATCHES_PER_RUN = 50;
 const MAX_RUN_MS = 20_000;
+/** Then it waits for the next round, or one record that a database chokes on would end the watch. */
+const TRIES_PER_BATCH = 5;
 
 /** A round that has not finished goes on from where it is. */
 export async function startRound(services: Services): Promise<void> {
@@ -13,7 +15,7 @@ export async function startRound(services: Services): Promise<void> {
   await continueRound(services);
 }
 
-/** False once there is nothing more for this run: the round ended, or another run got ahead. */
+/** False once this run should stop: the round ended, the batch must wait, or another run got ahead. */
 async function checkNextBatch(services: Services): Promise<boolean> {
   const { db } = services;
   const [round] = await db.select().from(retractionRound);
@@ -26,20 +28,29 @@ async function checkNextBatch(services: Services): Promise<boolean> {
     services.logger.info("retraction round finished");
     return false;
   }
-  await checkBatch(services, keys);
-  const moved = await db.update(retractionRound).set({ checkedUpTo }).where(unmoved).returning();
+  try {
+    await checkBatch(services, keys);
+  } catch (err) {
+    const gaveWayToQuestions = err instanceof LiteratureError && err.code === "busy";
+    if (gaveWayToQuestions) return false;
+    const failures = round.failures + 1;
+    services.logger.warn({ err, failures }, "retraction check failed");
+    if (failures < TRIES_PER_BATCH) {
+      await db.update(retractionRound).set({ failures }).where(unmoved);
+      return false;
+    }
+  }
+  const moved = await db
+    .update(retractionRound)
+    .set({ checkedUpTo, failures: 0 })
+    .where(unmoved)
+    .returning();
   return moved.length > 0;
 }
 
-/** The cursor moves only past checked papers, so the next run takes up a batch that failed. */
 export async function continueRound(services: Services): Promise<void> {
   const deadline = services.clock.now().getTime() + MAX_RUN_MS;
-  try {
-    for (let batch = 0; batch < MAX_BATCHES_PER_RUN; batch++) {
-      if (!(await checkNextBatch(services)) || services.clock.now().getTime() > deadline) return;
-    }
-  } catch (err) {
-    const gaveWayToQuestions = err instanceof LiteratureError && err.code === "busy";
-    if (!gaveWayToQuestions) services.logger.warn({ err }, "retraction check failed");
+  for (let batch = 0; batch < MAX_BATCHES_PER_RUN; batch++) {
+    if (!(await checkNextBatch(services)) || services.clock.now().getTime() > deadline) return;
   }
 }

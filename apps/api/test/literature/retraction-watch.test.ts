@@ -117,3 +117,17 @@ it("takes up a round where an outage stopped it, then rests", async () => {
   expect(pmidsAskedAbout()).toEqual(papers.slice(BATCH_SIZE).map(({ pmid }) => pmid));
   expect(await db.select().from(retractionRound)).toEqual([]);
 });
+
+it("leaves a batch that keeps failing for the next round, and checks the papers behind it", async () => {
+  const refused = Array.from({ length: BATCH_SIZE }, () => aPaper({ pmid: null }));
+  const behind = aPaper();
+  await aReaderOf([...refused, behind]);
+  script.search = () => "Refused";
+  script.esearch = () => hitList([]);
+
+  await startRound(services);
+  for (let run = 0; run < 5; run++) await continueRound(services);
+
+  expect(pmidsAskedAbout()).toEqual([behind.pmid]);
+  expect(await db.select().from(retractionRound)).toEqual([]);
+});

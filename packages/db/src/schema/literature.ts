@@ -1,5 +1,5 @@
 import { sql, type HasGenerated } from "drizzle-orm";
-import { boolean, pgTable, text, type PgTextBuilderInitial } from "drizzle-orm/pg-core";
+import { boolean, integer, pgTable, text, type PgTextBuilderInitial } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 
 /** When a provider's latest requests start, newest first, shared by every process. */
@@ -12,6 +12,8 @@ export const providerTurns = pgTable("provider_turns", {
 export const retractionRound = pgTable("retraction_round", {
   underWay: boolean().primaryKey().default(true),
   checkedUpTo: text().notNull(),
+  /** Of the batch that comes next. */
+  failures: integer().notNull().default(0),
 });
 
 type WatchKey = HasGenerated<PgTextBuilderInitial<"", [string, ...string[]]>, { type: "always" }>;

@@ -1,5 +1,4 @@
 import { compress } from "hono/compress";
-import { notFound } from "./lib/api-error";
 import { createRouter, type Router } from "./lib/router";
 import { bodyLimits } from "./middleware/body-limits";
 import { replyWithError } from "./middleware/errors";
@@ -10,6 +9,7 @@ import { authRoutes } from "./routes/auth";
 import { billingRoutes } from "./routes/billing";
 import { healthRoutes } from "./routes/health";
 import { lookupRoutes } from "./routes/lookups";
+import { replyNotFound } from "./routes/not-found";
 import { pageRoutes } from "./routes/pages";
 import { queryRoutes } from "./routes/queries";
 import { shareRoutes } from "./routes/shares";
@@ -39,7 +39,7 @@ export function createApp(services: Services): Router {
     scheme: "bearer",
   });
   app.doc31("/openapi.json", { openapi: "3.1.0", info: { title: "Sustento", version: "1" } });
-  app.notFound((context) => replyWithError(notFound(), context));
+  app.notFound(replyNotFound);
   app.onError(replyWithError);
   return app;
 }

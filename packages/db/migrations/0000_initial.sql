@@ -93,7 +93,8 @@ CREATE TABLE "provider_turns" (
 --> statement-breakpoint
 CREATE TABLE "retraction_round" (
 	"under_way" boolean PRIMARY KEY DEFAULT true NOT NULL,
-	"checked_up_to" text NOT NULL
+	"checked_up_to" text NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "answer_reports" (

@@ -16,8 +16,9 @@ export async function enqueue(
   name: string,
   payload: object,
   maxAttempts: number,
+  key: string | null = null,
 ): Promise<void> {
   await db.execute(
-    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts := ${maxAttempts})`,
+    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts := ${maxAttempts}, job_key := ${key})`,
   );
 }

@@ -8,5 +8,5 @@ export interface RequestScope {
 export type Router = OpenAPIHono<RequestScope>;
 
 export function createRouter(): Router {
-  return new OpenAPIHono<RequestScope>();
+  return new OpenAPIHono<RequestScope>({ strict: false });
 }

@@ -1,10 +1,9 @@
 import type { Transaction } from "@sustento/db";
-import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { AnswerFailure } from "../answering/answer-failure";
 import { draftAnswer, type Brief } from "../answering/draft-answer";
 import { findSources } from "../answering/find-sources";
-import type { Job } from "../jobs/job";
+import { enqueue, type Job } from "../jobs/job";
 import type { Services } from "../services";
 import { holdLease, type Lease } from "./lease";
 import { publishSentence, publishSources, startQuery, type StartedQuery } from "./progress";
@@ -80,8 +79,5 @@ async function draft(
 
 /** One attempt: the user decides whether to retry. The key lets us find the job from its query. */
 export async function enqueueAnswer(tx: Transaction, queryId: string): Promise<void> {
-  await tx.execute(sql`
-    select graphile_worker.add_job(
-      ${answerJob.name}, ${JSON.stringify({ queryId })}::json, max_attempts := 1, job_key := ${queryId}
-    )`);
+  await enqueue(tx, answerJob.name, { queryId }, 1, queryId);
 }

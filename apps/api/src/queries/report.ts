@@ -1,5 +1,6 @@
 import { answerReports } from "@sustento/db";
 import {
+  maskIdentifiers,
   shownQuestion,
   type ParsedInputOf,
   type Query,
@@ -31,7 +32,7 @@ export const mailReportJob: Job = {
       subject: t("queries:report.subject", { reason }),
       text: [
         section(t("queries:report.reason"), [reason]),
-        section(t("queries:report.comment"), [report.comment]),
+        section(t("queries:report.comment"), [maskIdentifiers(report.comment)]),
         report.unmailedAnswer,
       ].join("\n"),
     });
@@ -47,14 +48,14 @@ function asText(query: Query): string {
   const sentences = query.sentences.map((sentence) => sentence.text);
   const sources = query.sources.map(({ number, title, url }) => `[${number}] ${title} ${url}`);
   return [
-    section(t("queries:report.question"), [shownQuestion(query)]),
+    section(t("queries:report.question"), [maskIdentifiers(shownQuestion(query))]),
     section(t("queries:report.answer"), sentences),
     section(t("queries:report.sources"), sources),
     section(t("queries:report.query_id"), [query.id]),
   ].join("\n");
 }
 
-/** The operator gets the answer and the comment, but not who sent them. */
+/** The operator gets the answer and the comment, but not who sent them nor whom they name. */
 export async function reportAnswer(
   runtime: Runtime,
   userId: string,

@@ -1,5 +1,4 @@
-import { emailCodeSchema, emailSchema, PAGE_PATHS, type validationTexts } from "@sustento/shared";
-import type { z } from "zod";
+import { emailCodeSchema, emailSchema, PAGE_PATHS } from "@sustento/shared";
 import { deleteAccountByCode, sendDeletionCode } from "../accounts/delete-account";
 import { t } from "../i18n";
 import { ApiError } from "../lib/api-error";
@@ -7,13 +6,7 @@ import { createRouter } from "../lib/router";
 import { deletionPage } from "../pages/deletion-page";
 import { sendPage, type Page } from "../pages/layout";
 import { messagePage } from "../pages/message-page";
-
-function readField(schema: z.ZodType<string>, typed: string): string {
-  const result = schema.safeParse(typed);
-  if (result.success) return result.data;
-  const problem = result.error.issues[0]?.message as keyof typeof validationTexts;
-  throw new ApiError(400, "invalid_request", t(`validation:${problem}`));
-}
+import { readField } from "./support/read-input";
 
 export const deletionPageRoutes = createRouter();
 

@@ -18,7 +18,8 @@ const KEPT_FOR_GOOD = { "Cache-Control": "public, max-age=31536000, immutable" }
 export const pageRoutes = createRouter();
 
 pageRoutes.get(`${PAGE_PATHS.sharedAnswer}/:id`, async (context) => {
-  const id = context.req.param("id");
+  // Chats take the punctuation that follows a link for part of it.
+  const id = context.req.param("id").replace(/\W.*/s, "");
   const answer = await findSharedAnswer(context.var.services, id);
   return sendPage(
     context,

@@ -19,7 +19,6 @@ handle(shareRoutes, shareEndpoints.revoke, ({ services, userId, input }) =>
 );
 
 handle(shareRoutes, shareEndpoints.read, async ({ services, input, context }) => {
-  context.header("Cache-Control", "no-store");
   context.header("X-Robots-Tag", "noindex");
   const answer = await findSharedAnswer(services, input.id);
   if (!answer) throw new ApiError(404, "share_unavailable", t("evidence:shareUnavailable"));

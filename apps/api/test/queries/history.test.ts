@@ -96,6 +96,15 @@ describe("a report", () => {
       .toMatchObject([{ ...report, unmailedAnswer: null }]);
   });
 
+  it("carries no patient's identifiers into the operator's mailbox", async () => {
+    const user = await api.newAsker();
+    const { id } = await user.ask({ question: "¿Ejemplina en paciente con DNI 45871236?" });
+    await user.post(`/queries/${id}/report`, { reason: "other", comment: "Su celular: 987654321" });
+    const mail = await vi.waitUntil(() => api.mails.find(({ text }) => text.includes(id)), 15_000);
+    expect(mail.text).toMatch(/Su celular.*¿Ejemplina en paciente/s);
+    expect(mail.text).not.toMatch(/45871236|987654321/);
+  });
+
   it("is limited to ten an hour, and stuck mail keeps no answer waiting", async () => {
     const user = await api.newAsker();
     const { id } = await user.ask();

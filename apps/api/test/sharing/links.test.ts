@@ -13,18 +13,16 @@ async function anOwner(
 ) {
   const user = await api.signIn();
   const { id: queryId, question, sentences, searchTerms } = anAnsweredQuery();
-  await api.db
-    .insert(queries)
-    .values({
-      id: queryId,
-      userId: user.id,
-      status: "answered",
-      revision: 0,
-      question,
-      sentences,
-      searchTerms,
-      ...query,
-    });
+  await api.db.insert(queries).values({
+    id: queryId,
+    userId: user.id,
+    status: "answered",
+    revision: 0,
+    question,
+    sentences,
+    searchTerms,
+    ...query,
+  });
   await api.db
     .insert(sources)
     .values([1, 2].map((number) => ({ queryId, number, paper: aPaper(paper) })));
@@ -80,6 +78,14 @@ describe("a link", () => {
     expect((await owner.get(`/history?cursor=${made.cursor}`)).body.queries).toMatchObject([
       { shareId: null },
     ]);
+  });
+
+  it("still opens with the punctuation that a chat attaches to it", async () => {
+    const { id } = (await (await anOwner()).share()).body;
+    const { body } = await api.nobody.get(`/s/${id}`);
+    for (const tail of ["/", ".", ").", "%20", "%C2%BB", "?utm_source=chat"])
+      expect((await api.nobody.get(`/s/${id}${tail}`)).body).toBe(body);
+    expect((await api.nobody.get(`/s/${id}0`)).status).toBe(404);
   });
 
   it("looks the same revoked, deleted or unknown, and sharing again does not revive it", async () => {

@@ -54,6 +54,15 @@ it("shows an invite's code however it was typed, and says when a link is cut sho
   });
 });
 
+it.each(["/", "/s/", "/legal/otro"])(
+  "tells a browser in a page that %s leads nowhere",
+  async (path) => {
+    const response = await app.request(path, { headers: { Accept: "text/html,*/*;q=0.8" } });
+    expect(response.status).toBe(404);
+    expect(await response.text()).toContain("<h1>No encontramos esta página</h1>");
+  },
+);
+
 it("serves every font that its stylesheet names, and no other file", async () => {
   const fonts = [...(await nobody.get("/assets/pages.css")).body.matchAll(/url\(\.\/(.+?)\)/g)];
   expect(fonts.length).toBeGreaterThan(5);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { cleanText } from "../text";
 import type { Endpoint } from "./endpoint";
 import { filtersSchema, querySchema, questionSchema } from "./query";
 
@@ -52,7 +53,11 @@ export const queryEndpoints = {
     access: "user",
     input: queryId.extend({
       reason: z.enum(REPORT_REASONS),
-      comment: z.string().trim().max(REPORT_COMMENT_MAX, "comment_too_long").default(""),
+      comment: z
+        .string()
+        .overwrite(cleanText)
+        .max(REPORT_COMMENT_MAX, "comment_too_long")
+        .default(""),
     }),
     reply: z.void(),
   },

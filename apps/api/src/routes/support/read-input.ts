@@ -39,6 +39,14 @@ function hasText(key: string): key is keyof typeof validationTexts {
   return Object.hasOwn(validationTexts, key);
 }
 
+function refusalOf({ message, path }: z.core.$ZodIssue): ApiError {
+  return invalid(
+    hasText(message)
+      ? t(`validation:${message}`)
+      : t("common:errors.invalid_field", { field: path.join(".") }),
+  );
+}
+
 export async function readInput(
   endpoint: Endpoint,
   request: HonoRequest<string>,
@@ -50,11 +58,12 @@ export async function readInput(
     JSON.stringify(data, refuseUnstorable);
     return data;
   }
-  const field = issue.path.join(".");
-  if (pathFields(endpoint).includes(field)) throw notFound();
-  throw invalid(
-    hasText(issue.message)
-      ? t(`validation:${issue.message}`)
-      : t("common:errors.invalid_field", { field }),
-  );
+  throw pathFields(endpoint).includes(issue.path.join(".")) ? notFound() : refusalOf(issue);
+}
+
+/** One field of a web form. */
+export function readField(schema: z.ZodType<string>, typed: string): string {
+  const { data = "", error } = schema.safeParse(typed);
+  if (error?.issues[0]) throw refusalOf(error.issues[0]);
+  return data;
 }

@@ -47,7 +47,7 @@ export default async function direction({ dataFolder, hasModel }: EvalContext): 
       measure: MEASURE,
       figure: `${share(count.drafted, questions.length)}; ${count.unanswered} unanswered`,
       target: `the same model asked directly: ${share(count.direct, questions.length)}`,
-      outcome: outcomeOf(count.drafted >= count.direct),
+      outcome: outcomeOf(count.drafted >= Math.max(1, count.direct)),
     },
   ];
 }

@@ -59,11 +59,10 @@ async function counted(server, questions: string[]): Promise<Row> {
     }
   }
   const tokens = services.calls.reduce((sum, call) => sum + call.promptTokens, 0);
-  return row(
-    COUNTED,
-    tokens / questions.length,
-    `${questions.length} questions, ${kept} sentences kept`,
-  );
+  const detail = `${questions.length} questions, ${kept} sentences kept`;
+  const counts = row(COUNTED, tokens / questions.length, detail);
+  // A draft that leaves nothing to check is cheap, and no measure of an answer.
+  return kept > 0 ? counts : { ...counts, outcome: "not measured" };
 }
 
 export default async function tokens({ dataFolder, hasModel }: EvalContext): Promise<Row[]> {

@@ -92,6 +92,7 @@ describe("code's check of a sentence", () => {
 
   it.each([
     ["Mortality was lower than in those who did not take it.", "La mortalidad fue menor"],
+    ["Zinc did not reduce mortality.", "No existe evidencia de menor mortalidad con zinc"],
     ["Anaemia fell in under-five children.", "La anemia bajó en menores de cinco años"],
     ["Fewer had no nausea on it (49% vs 81%, P<0.01).", "El 81 % no tuvo náuseas"],
     ["Harms were similar, except for rash, which was less frequent.", "Hubo menos exantema"],

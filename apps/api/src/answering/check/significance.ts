@@ -8,7 +8,7 @@ import type { ReadSource, ReadText } from "./read-source";
 import { clausesOf, stancesOf } from "./stance";
 
 const HEDGED = /\b(no|sin|ni)\b.{0,40}(significa|diferencia)|numeric|tendencia|inciert/;
-const OWN_TEST = /^(?:(?!\b(?:but|whereas|while|with no|not)\b).)*?\bp\b/;
+const OWN_TEST = /^(?:(?!\b(?:but|whereas|while|with no|not|ns)\b).)*?\bp\b(?!\W*ns\b)/;
 const SPREAD = /(±|\+\/-|\bs[de]m?\W*) ?$/;
 const RATIO_NAME = /\b(a?[rho]r|ratio|relative risk)\W{0,4}(of |was )?$/;
 
@@ -34,6 +34,8 @@ function isClauseMisstated(clause: string, passages: ReadText[], isHedged: boole
   const results = readClaim(clause).figures.filter((each) => isDistinctive(each) && !isCount(each));
   if (!stance || results.length === 0 || (stance !== "none" && isHedged)) return false;
   if (stance === "none" && /\b(mayor|menor|más|menos)\b.* que\b/.test(clause)) return false;
+  // In "but not in women (35%)", the test that follows is of the contrast with the men.
+  if (stance === "none" && results.length === 1 && results[0]?.unit) return false;
   const verdicts = passages.flatMap((passage) => {
     const places = results.map((result) =>
       passage.figures.flatMap((stated, at) => (sameFigure(result, stated, passage) ? at : [])),

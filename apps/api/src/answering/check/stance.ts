@@ -12,7 +12,7 @@ const CUES: Record<Language, Record<Stance | "doubt", RegExp>> = {
     doubt: words(
       `inciert[oa] insuficiente inferioridad no_(?:fue|es|resulto)_inferior no_(?:esta_claro|se_sabe|solo) tendencia`,
     ),
-    none: words(`(?:no|tampoco|ni)_(?:se_)?(?:hubo|hay|fue|fueron|es|son|t(?:uvo|iene|uvieron)_(?:un_)?(?:efecto|impacto)|(?!tuv|present|necesit|requir|recib)[a-z]+(?:aron|ieron|ujo|ujeron)|reduce|aument[oa]|mejor[oa]|disminuy[oe]|asoci[oa]|mostro|demostro|observo|hallo|encontro|difirio|cambio|modifico|altero|afecto|acorto|previno|alcanzo|logro|supero)
+    none: words(`(?:no|tampoco|ni)_(?:se_)?(?:hubo|hay|fue|fueron|es|son|t(?:uvo|iene|uvieron)_(?:un_)?(?:efecto|impacto)|(?!tuv|present|necesit|requir|recib)[a-z]+(?:aron|ieron|ujo|ujeron)|reduce|aument[oa]|mejor[oa]|disminuy[oe]|asoci[oa]|mostro|demostro|observo|hallo|encontro|difirio|cambio|modifico|altero|afecto|acorto|previno|previene|protegio|retraso|elevo|alivio|prolongo|alcanzo|logro|supero)
       no_significativ[oa]s? sin_(?:diferencias?|cambios?|efecto|beneficio|significacion|aumentar|reducir|afectar)
       similar(?:es)? comparables? parecid[oa]s? equivalentes? igual(?:es)? tan_[a-z]+_como ningun[oa]?_(?:efecto|diferencia|beneficio|cambio|de)`),
     down: words(`redu(?:jo|jeron|cen?|ccion|cciones) disminu(?:yo|yeron|yen?|cion) bajaron descen(?:so|dio) acort(?:o|aron|a)
@@ -43,6 +43,10 @@ const CUES: Record<Language, Record<Stance | "doubt", RegExp>> = {
     some: words("significant(?:ly)? associated effective relieved"),
   },
 };
+/** A negation that the cues do not know may still undo the words after it. */
+const OTHER_DENIAL =
+  words(`no(?!,) ni tampoco nunca ningun[oa]? apenas poc[oa] igualmente falta descart[a-z]+
+  sin_(?:evidencia|pruebas|que|llegar|alcanzar|una?|mayor|menor|aumento|reduccion|mejoria)`);
 const DIRECTIONS = ["down", "up", "better", "worse"] as const;
 
 /** What a clause says happened: no effect, or a change in these directions. Empty when unclear. */
@@ -53,6 +57,7 @@ export function stancesOf(clause: string, language: Language): Stance[] {
   // In "significantly better than those not treated", the negation is not the finding's.
   const denial = cues.none.exec(text);
   if (denial) return /significa/.test(text.slice(0, denial.index)) ? ["some", "none"] : ["none"];
+  if (language === "es" && OTHER_DENIAL.test(text)) return [];
   const directions = DIRECTIONS.filter((direction) => cues[direction].test(text));
   return directions.length === 0 && cues.some.test(text) ? ["some"] : directions;
 }

@@ -18,14 +18,14 @@ async function freePort() {
   return port;
 }
 
-/** One process of the production build, on loopback. Its output is added to `log`. */
+/** One process of the production build, run as `npm start` runs it. Its output is added to `log`. */
 export async function startApiProcess(
   environment: Environment,
   log: string[],
   entry: "index" | "worker" = "index",
 ) {
   const metricsPort = await freePort();
-  const child = spawn(process.execPath, [builtEntry(entry)], {
+  const child = spawn(process.execPath, ["--enable-source-maps", builtEntry(entry)], {
     env: { ...environment, HOST: LOOPBACK, PORT: "0", METRICS_PORT: String(metricsPort) },
     stdio: ["ignore", "pipe", "pipe"],
   });

@@ -1,9 +1,9 @@
-import { createHash } from "node:crypto";
 import { migrateDatabase } from "@sustento/db";
 import { createScratchDatabase } from "@sustento/db/testing";
 import type { StandInOptions } from "@sustento/dev-server/stand-ins";
 import pg from "pg";
 import { startCluster, type User } from "../cluster/cluster";
+import { seededRandom } from "../cluster/random";
 import type { ReceivedEvent } from "../cluster/requests";
 import { startDatabaseLink } from "./database-link";
 
@@ -58,9 +58,6 @@ export async function startWorld(scale: Scale) {
   const environment = { DATABASE_URL: link.url };
   const cluster = await startCluster({ database, size: 3, ...scale.standIns, environment });
   const violations: { invariant: keyof typeof INVARIANTS; detail: string }[] = [];
-  let draws = 0;
-  const random = () =>
-    createHash("sha256").update(`${scale.seed}:${draws++}`).digest().readUInt32BE() / 2 ** 32;
 
   return {
     ...cluster,
@@ -70,9 +67,7 @@ export async function startWorld(scale: Scale) {
     journal: [] as Asked[],
     /** From a process's death or freeze until its last query was released. */
     releaseMs: [] as number[],
-    random,
-    chance: (probability = 0) => random() < probability,
-    pick: <Item>(items: readonly Item[]) => items[Math.floor(random() * items.length)],
+    ...seededRandom(scale.seed),
     check(invariant: keyof typeof INVARIANTS, holds: unknown, detail: string) {
       if (!holds) violations.push({ invariant, detail });
     },

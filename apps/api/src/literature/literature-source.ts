@@ -7,6 +7,8 @@ export interface LiteratureSearch {
   /** Plain English terms. A record must match one synonym of every concept. */
   concepts: string[][];
   filters: Filters;
+  /** It fails rather than queue among other questions' first searches. */
+  givesWay?: boolean;
 }
 
 export interface LiteratureRecord {

@@ -2,10 +2,11 @@ import { providerTurns } from "@sustento/db";
 import { studyTypeSchema, type Filters, type Origin } from "@sustento/shared";
 import { sql } from "drizzle-orm";
 import fc from "fast-check";
-import { beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 import { connectLiterature } from "../../src/literature/connect";
 import { createPubMed } from "../../src/literature/pubmed/source";
 import { sharedTurns } from "../../src/literature/pubmed/turns";
+import { waitingLine } from "../../src/literature/pubmed/waiting-line";
 import { MAX_REPLY_BYTES } from "../../src/literature/request";
 import { plainWords } from "../../src/literature/search-terms";
 import { startTestApi } from "../support/api";
@@ -191,10 +192,10 @@ describe("joined fetches", () => {
 describe("turns shared between processes", () => {
   const aProcess = (environment = {}) => sharedTurns({ db, settings: testSettings(environment) });
   const booked = async () => (await db.select().from(providerTurns))[0].starts.map(Number);
-  const bookAhead = (count: number) =>
+  const bookAhead = (count: number, ahead = "1 minute") =>
     db.insert(providerTurns).values({
       provider: "ncbi",
-      starts: sql`array_fill(now() + interval '1 minute', array[${count}::int])`,
+      starts: sql`array_fill(now() + ${ahead}::interval, array[${count}::int])`,
     });
 
   it("holds the fourth request until over a second after the first", async () => {
@@ -227,6 +228,32 @@ describe("turns shared between processes", () => {
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 1400);
     await waiting;
     expect((await booked())[0] - first).toBeGreaterThanOrEqual(1400);
+  });
+
+  it("lets a first search wait where a broadened one gives way", async () => {
+    const purposes: string[] = [];
+    const pubmed = createPubMed(services, async (purpose) => void purposes.push(purpose));
+    script.esearch = () => hitList(["1"]);
+    await pubmed.search({ concepts: [["dengue"]], filters: {}, givesWay: true }, NEVER);
+    expect(purposes).toEqual(["broadening", "fetch"]);
+
+    const takeTurn = aProcess({ NCBI_REQUESTS_PER_SECOND: "100" });
+    await bookAhead(100, "890 ms");
+    await expect(takeTurn("broadening", NEVER)).rejects.toMatchObject({ code: "busy" });
+    await takeTurn("search", NEVER);
+  });
+
+  it("passes on a leaver's turn, and charges a void one to the last in line", async () => {
+    const waitInLine = waitingLine();
+    const leaver = new AbortController();
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const outcomes = [waitInLine(10, leaver.signal), waitInLine(60_000, NEVER)];
+    leaver.abort();
+    vi.advanceTimersByTime(10);
+    outcomes.push(...[-200, 10, 20].map((waitMs) => waitInLine(waitMs, NEVER)));
+    vi.advanceTimersByTime(20);
+    expect(await Promise.all(outcomes)).toEqual([false, true, true, true, false]);
   });
 
   it("keeps background work out while a question is using the window", async () => {

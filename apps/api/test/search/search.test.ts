@@ -95,6 +95,18 @@ describe("outages", () => {
     expect([papers.length, unavailableOrigins]).toEqual([4, []]);
   });
 
+  it("lets a broadened search give way only while the other database stands in", async () => {
+    const both = await find({
+      pubmed: (round) => (round === 0 ? [] : "down"),
+      europepmc: (round) => (round === 0 ? someRecords(2, "europepmc") : []),
+    });
+    expect(both.searches.pubmed.map(({ givesWay }) => givesWay)).toEqual([false, true]);
+    expect([both.papers.length, both.unavailableOrigins]).toEqual([2, ["pubmed"]]);
+
+    const alone = await find({ pubmed: someRecords(2), europepmc: "down" });
+    expect(alone.searches.pubmed[1]).toMatchObject({ givesWay: false });
+  });
+
   it("outlasts a silent model and a silent database within the time limit", async () => {
     vi.useFakeTimers();
     const { findings } = startFinding({

@@ -20,19 +20,21 @@ export async function searchLiterature(
 ): Promise<Harvest> {
   const lateAt = performance.now() + searcher.settings.LITERATURE_PATIENCE_MS;
   const hits: Hit[] = [];
-  const heardFrom = new Set<Origin>();
+  const contributors = new Set<Origin>();
   let origins: readonly Origin[] = ORIGINS;
   let found: Candidate[] = [];
   let candidates: Candidate[] = [];
   const canAnswer = (): boolean => candidates.length >= SOURCE_COUNT.min;
 
   for (const [round, concepts] of searchRounds(plan.concepts).entries()) {
-    const search = { concepts, filters: plan.filters, origins, dispensable: canAnswer() };
+    const givesWay = round > 0 && origins.length > 1;
+    const search = { concepts, filters: plan.filters, givesWay, origins, dispensable: canAnswer() };
     const replies = await askDatabases(searcher, search, signal);
     origins = origins.filter((origin) => replies.has(origin));
     for (const origin of origins) {
-      heardFrom.add(origin);
-      replies.get(origin)?.forEach((record, rank) => hits.push({ record, round, rank }));
+      const records = replies.get(origin) ?? [];
+      if (records.length > 0) contributors.add(origin);
+      records.forEach((record, rank) => hits.push({ record, round, rank }));
     }
     found = mergeHits(hits);
     candidates = onTopic(found, plan.concepts);
@@ -42,6 +44,6 @@ export async function searchLiterature(
 
   candidates = accompanied(candidates, found, plan.concepts);
   if (origins.length === 0 && !canAnswer()) throw new AnswerFailure("search_unavailable");
-  const served = canAnswer() ? [...heardFrom] : origins;
+  const served = canAnswer() ? [...origins, ...contributors] : origins;
   return { candidates, unavailableOrigins: ORIGINS.filter((origin) => !served.includes(origin)) };
 }

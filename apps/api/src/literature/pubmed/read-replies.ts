@@ -34,8 +34,8 @@ export function readHits(body: string): Hits {
   };
 }
 
-const RECORD_START = /(?=<Pubmed(?:Book)?Article[\s>])/;
-const RECORD_END = /(?<=<\/Pubmed(?:Book)?Article>)/;
+const RECORD_START = /<(?=Pubmed(?:Book)?Article[\s>])/;
+const RECORD_END = /(<\/Pubmed(?:Book)?Article>)/;
 const SET_END = /(?:<\/PubmedArticleSet>|<PubmedArticleSet ?\/>)$/;
 
 /** The references are most of a record's bytes, and we read nothing in them. */
@@ -52,7 +52,7 @@ export function readPubMedRecords(body: string, now: Date): LiteratureRecord[] {
     throw new LiteratureError("bad_reply");
   }
   return readEach(body.split(RECORD_START).slice(1), (piece) => {
-    const [xml = ""] = withoutReferences(piece).split(RECORD_END, 1);
+    const xml = `<${withoutReferences(piece).split(RECORD_END, 2).join("")}`;
     const { root } = parseXml(xml, { ignoreUndefinedEntities: true });
     if (!root) throw new LiteratureError("bad_reply");
     return root.name === "PubmedArticle" ? readArticle(root, now) : readBook(root);

@@ -1,7 +1,11 @@
-import type { Filters } from "@sustento/shared";
 import type { Foundation } from "../../services";
 import { LiteratureError } from "../literature-error";
-import { SEARCH_SIZE, type LiteratureRecord, type LiteratureSource } from "../literature-source";
+import {
+  SEARCH_SIZE,
+  type LiteratureRecord,
+  type LiteratureSearch,
+  type LiteratureSource,
+} from "../literature-source";
 import { MAX_RECORDS_PER_ID, onlyThoseOf, type PaperId } from "../paper-id";
 import { isFlagged } from "../records/classify";
 import { plainConcepts } from "../search-terms";
@@ -22,20 +26,20 @@ export function createPubMed(
   const live = createEutils(foundation, takeTurn);
   // A pasted list of huge records must not slow or sink a fetch that questions share.
   const lookups = createEutils(foundation, takeTurn);
+  const broadening = createEutils(foundation, (_purpose, signal) => takeTurn("broadening", signal));
   const background = createEutils(foundation, (_purpose, signal) => takeTurn("background", signal));
 
-  async function bestPmids(
-    concepts: string[][],
-    filters: Filters,
-    signal: AbortSignal,
-  ): Promise<string[]> {
+  async function bestPmids(search: LiteratureSearch, signal: AbortSignal): Promise<string[]> {
+    const { concepts, filters, givesWay } = search;
     if (concepts.length === 0) return [];
     const query = searchQuery(concepts, filters, foundation.clock.now());
-    const hits = await live.esearch(query, SEARCH_SIZE, signal);
+    const hits = await (givesWay ? broadening : live).esearch(query, SEARCH_SIZE, signal);
     const understood = understoodOf(concepts, hits);
     if (hits.pmids.length === 0 || understood.concepts.some((terms) => terms.length === 0))
       return [];
-    return understood.widened ? bestPmids(understood.concepts, filters, signal) : hits.pmids;
+    return understood.widened
+      ? bestPmids({ ...search, concepts: understood.concepts }, signal)
+      : hits.pmids;
   }
 
   async function pmidsOf(ids: PaperId[], signal: AbortSignal): Promise<string[]> {
@@ -47,11 +51,12 @@ export function createPubMed(
   }
 
   return {
-    async search({ concepts, filters }, signal) {
-      const pmids = await bestPmids(plainConcepts(concepts, pubMedWords), filters, signal);
+    async search(search, signal) {
+      const concepts = plainConcepts(search.concepts, pubMedWords);
+      const pmids = await bestPmids({ ...search, concepts }, signal);
       const records = await live.efetch(pmids, signal);
       if (pmids.length > 0 && records.length === 0) throw new LiteratureError("bad_reply");
-      return filters.openAccess ? records.map(asOpenAccess) : records;
+      return search.filters.openAccess ? records.map(asOpenAccess) : records;
     },
 
     async find(ids, signal) {

@@ -3,12 +3,15 @@ import { plainText } from "../records/plain-text";
 
 /** Follows a path of direct children: comments and references repeat the same names deeper down. */
 export function all(parent: XmlElement | undefined, path: string): XmlElement[] {
-  return path
-    .split("/")
-    .reduce(
-      (found, name) => found.flatMap(childElements).filter((child) => child.name === name),
-      parent ? [parent] : [],
-    );
+  let found = parent ? [parent] : [];
+  for (const name of path.split("/")) {
+    const named: XmlElement[] = [];
+    for (const { children } of found)
+      for (const child of children)
+        if (child instanceof XmlElement && child.name === name) named.push(child);
+    found = named;
+  }
+  return found;
 }
 
 export function first(parent: XmlElement | undefined, path: string): XmlElement | undefined {

@@ -34,12 +34,14 @@ function flattenScripts(markup: string): string {
   });
 }
 
+function withoutMarkup(markup: string): string {
+  return flattenScripts(decodeHTMLStrict(markup)).replace(BLOCK_TAG, " ").replace(INLINE_TAG, "");
+}
+
 /** One line of plain text from a field whose tags may be raw or escaped. */
 export function plainText(markup: string): string {
-  const text = flattenScripts(decodeHTMLStrict(markup))
-    .replace(BLOCK_TAG, " ")
-    .replace(INLINE_TAG, "");
-  return cleanText(text).replace(/\s+/g, " ");
+  const text = /[<&]/.test(markup) ? withoutMarkup(markup) : markup;
+  return cleanText(text).replace(/\s{2,}|[^\S ]/g, " ");
 }
 
 export function firstYear(date: string | null | undefined): number | null {

@@ -4,6 +4,7 @@ import {
   charges,
   consents,
   devices,
+  emailCodes,
   entitlements,
   formerAddresses,
   platformIdentities,
@@ -103,6 +104,10 @@ export async function exportData(
       .select({ status: referrals.status, createdAt: referrals.createdAt })
       .from(referrals)
       .where(eq(referrals.inviteeId, userId)),
+    pendingAddresses: await db
+      .select({ email: emailCodes.recipient })
+      .from(emailCodes)
+      .where(eq(emailCodes.userId, userId)),
     signIns: await db
       .select({ expiresAt: sessions.expiresAt })
       .from(sessions)

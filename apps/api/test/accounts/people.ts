@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
+import { MINUTE_MS } from "../../src/accounts/durations";
+import { noteAnsweredQuery } from "../../src/referrals/qualify";
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export const errorOf = (reply) => reply.body.error?.code;
+export const times = (count, act) => Promise.all(Array.from({ length: count }, (_, i) => act(i)));
 
 export const anAddress = (domain = "example.com") => `u${randomUUID().slice(0, 8)}@${domain}`;
 
@@ -12,7 +13,7 @@ export function peopleOf(api) {
   const lastCode = () => /^\d{6}$/m.exec(api.mails.at(-1).text)[0];
 
   async function askCode(email, client = api.nobody, path = "/auth/code") {
-    api.advanceClock(MINUTE);
+    api.advanceClock(MINUTE_MS);
     expect((await client.post(path, { email })).status).toBe(200);
     return lastCode();
   }
@@ -25,7 +26,18 @@ export function peopleOf(api) {
     expect(status).toBe(200);
     const client = api.clientFor(body.token);
     const account = async () => (await client.get("/account")).body;
-    return { ...client, ...(await account()), invite: body.invite, account };
+    return {
+      ...client,
+      ...(await account()),
+      invite: body.invite,
+      account,
+      total: async () => (await account()).quota.total,
+      getAnswer: () => api.db.transaction((tx) => noteAnsweredQuery(tx, body.userId)),
+      async moveTo(address) {
+        const code = await askCode(address, client, "/account/email/code");
+        return client.post("/account/email", { email: address, code });
+      },
+    };
   }
 
   return { lastCode, askCode, verify, join };

@@ -32,7 +32,6 @@ export const emailSchema = z
       .refine(holdsOneAt, "email_several")
       .overwrite(bareAddress)
       .regex(/^\S*$/, "email_spaces")
-      // Before lowering the case, which turns some foreign letters into ours.
       .regex(/^[ -~]*$/, "email_not_ascii")
       .max(EMAIL_MAX, "email_too_long")
       .toLowerCase()

@@ -7,6 +7,7 @@ import { EmailForm } from "@/components/sign-in/EmailForm";
 import { BrandPanel, Notice, ThemedText } from "@/components/ui";
 import { useAccount } from "@/hooks/useAccount";
 import { useChangeEmail } from "@/hooks/useChangeEmail";
+import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { waitForCode } from "@/lib/code-wait";
 import { space } from "@/theme";
 
@@ -14,11 +15,12 @@ export function NewEmailForm(): ReactElement {
   const { t } = useTranslation("account");
   const { attempt, sendCode } = useChangeEmail();
   const current = useAccount().data?.email;
+  const typing = useKeyboardOpen();
   const losesStudent = (email: string): boolean =>
     !!current && isStudentAddress(current) && !isStudentAddress(email);
   return (
     <>
-      <BrandPanel style={styles.hero}>
+      <BrandPanel style={[styles.hero, typing && styles.hidden]}>
         {current ? (
           <>
             <ThemedText variant="overline" ink="onHero">
@@ -53,4 +55,7 @@ export function NewEmailForm(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: space.xs, marginBottom: space.md } });
+const styles = StyleSheet.create({
+  hero: { gap: space.xs, marginBottom: space.md },
+  hidden: { display: "none" },
+});

@@ -1,18 +1,11 @@
 import type { Account } from "@sustento/shared";
-import { format } from "date-fns/format";
-import { es } from "date-fns/locale/es";
-import { parseISO } from "date-fns/parseISO";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BrandPanel, GlassInset, QuotaMeter, ThemedText } from "@/components/ui";
+import { resetDay } from "@/lib/reset-day";
 import { hero, space } from "@/theme";
-
-// Midnight in Lima falls on the same date in UTC, though not on every phone.
-function dayInLima(midnight: string): string {
-  return format(parseISO(midnight.slice(0, 10)), "d MMM", { locale: es });
-}
 
 export function PlanHero({ account: { plan, email, quota } }: { account: Account }): ReactElement {
   const { t } = useTranslation(["account", "common"]);
@@ -37,7 +30,7 @@ export function PlanHero({ account: { plan, email, quota } }: { account: Account
         <View style={styles.row}>
           <CalendarSync size={14} color={hero.text} />
           <ThemedText variant="small" ink="onHero" style={styles.date}>
-            {t("plan.resets", { date: dayInLima(quota.resetsAt) })}
+            {t("plan.resets", { date: resetDay(quota.resetsAt, "d MMM") })}
           </ThemedText>
         </View>
       </GlassInset>

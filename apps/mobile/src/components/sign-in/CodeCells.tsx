@@ -73,5 +73,13 @@ const useStyles = themedStyles((colors) => ({
   current: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   wrong: { borderColor: colors.bad },
   // iOS sends no touches to a view of opacity 0.01 or less.
-  input: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent", fontSize: 16 },
+  input: {
+    position: "absolute",
+    inset: 0,
+    opacity: 0.02,
+    color: "transparent",
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
 }));

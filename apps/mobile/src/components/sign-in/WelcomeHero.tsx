@@ -3,13 +3,16 @@ import Quote from "lucide-react-native/icons/quote";
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BrandPanel, GlassInset, GlyphBox, Logo, ThemedText } from "@/components/ui";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useSmallPhone } from "@/hooks/useSmallPhone";
 import { space } from "@/theme";
 import { FormColumn } from "./FormColumn";
+
+/** What the headline needs to break at its comma. */
+const HEADLINE_WIDTH = 342;
 
 const BENEFITS = [
   { name: "search", icon: Search },
@@ -22,6 +25,7 @@ export function WelcomeHero(): ReactElement {
   const { t } = useTranslation("signIn");
   const { top } = useSafeAreaInsets();
   const roomy = !useSmallPhone();
+  const wide = useWindowDimensions().width >= HEADLINE_WIDTH + 2 * space.xxl;
   const typing = useKeyboardOpen();
   return (
     <BrandPanel style={[styles.panel, { paddingTop: Math.max(top, space.md) + space.md }]}>
@@ -30,7 +34,8 @@ export function WelcomeHero(): ReactElement {
         {!typing && (
           <ThemedText
             role="heading"
-            variant={roomy ? "display" : "title"}
+            variant={roomy && wide ? "display" : "title"}
+            style={styles.headline}
             ink="onHero"
             maxFontSizeMultiplier={1.3}
           >
@@ -57,6 +62,7 @@ export function WelcomeHero(): ReactElement {
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.xxl, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   column: { gap: space.lg },
+  headline: { maxWidth: HEADLINE_WIDTH, letterSpacing: -0.7 },
   benefits: { gap: space.sm },
   benefit: { flexDirection: "row", alignItems: "center", gap: space.md },
   words: { flex: 1 },

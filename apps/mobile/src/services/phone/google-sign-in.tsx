@@ -1,42 +1,41 @@
-import { lazy, Suspense, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type * as Google from "react-native-nitro-google-signin";
 import type { PlatformButtonProps, PlatformSignIn } from "../platform-sign-in";
 
 // The library binds to its native half as it loads, and only Android builds have that half.
-function loadGoogle(): Promise<typeof Google> {
-  return import("react-native-nitro-google-signin");
+function loadGoogle(): typeof Google {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro runs it on first use
+  return require("react-native-nitro-google-signin") as typeof Google;
 }
 
-const NativeButton = lazy(async () => ({ default: (await loadGoogle()).GoogleSignInButton }));
-
 function GoogleButton({ onPress, scheme }: PlatformButtonProps): ReactElement {
+  const { GoogleSignInButton } = loadGoogle();
   return (
-    <Suspense>
-      <NativeButton
-        size="wide"
-        disabled={false}
-        signInBehavior="none"
-        colorScheme={scheme}
-        onPress={onPress}
-        style={styles.button}
-      />
-    </Suspense>
+    <GoogleSignInButton
+      size="wide"
+      disabled={false}
+      signInBehavior="none"
+      colorScheme={scheme}
+      onPress={onPress}
+      style={styles.button}
+    />
   );
 }
 
 export const googleSignIn: PlatformSignIn = {
   provider: "google",
-  isAvailable: () =>
-    loadGoogle()
-      .then(({ GoogleOneTapSignIn }) => GoogleOneTapSignIn.checkPlayServices(false))
-      .then(
-        () => true,
-        () => false,
-      ),
+  async isAvailable() {
+    try {
+      await loadGoogle().GoogleOneTapSignIn.checkPlayServices(false);
+      return true;
+    } catch {
+      return false;
+    }
+  },
   Button: GoogleButton,
   async authorize({ nonce, audience }) {
-    const { GoogleOneTapSignIn } = await loadGoogle();
+    const { GoogleOneTapSignIn } = loadGoogle();
     GoogleOneTapSignIn.configure({ webClientId: audience, nonce });
     const { data } = await GoogleOneTapSignIn.presentExplicitSignIn();
     if (!data) return null;

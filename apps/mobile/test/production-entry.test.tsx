@@ -1,7 +1,9 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import NetInfo from "@react-native-community/netinfo";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import axios from "axios";
 import { registerRootComponent } from "expo";
 import { setItemAsync } from "expo-secure-store";
+import { AppState } from "react-native";
 import { anAccount } from "./support/an-account";
 
 // Only what is native, and the wire, is replaced: all of our own services are the real ones.
@@ -56,4 +58,8 @@ test("the production entry signs in at its own address and keeps the token secur
       headers: expect.objectContaining({ Authorization: "Bearer the-token" }),
     }),
   );
+
+  const appStateListeners = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () => appStateListeners.forEach(([, listener]) => listener("active")));
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });

@@ -1,23 +1,20 @@
 import { queryEndpoints, shareEndpoints } from "@sustento/shared";
 import { anAnsweredQuery } from "@sustento/shared/testing";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
-import { App } from "@/App";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Linking } from "react-native";
+import { askToConfirm } from "@/stores/confirmation";
+import { showSnack } from "@/stores/snack";
+import { launch, perform } from "./support/asking";
 import { refusal } from "./support/memory-backend";
 import { createMemoryServices } from "./support/memory-services";
 
 async function press(role: string, name: string) {
   const target = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => fireEvent.press(target));
-}
-
-function launchAt(path: string, services = createMemoryServices()) {
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValueOnce(`sustento://${path}`);
-  render(<App services={services} />);
+  await perform(() => fireEvent.press(target));
 }
 
 it("opens on Ask and moves between the four tabs", async () => {
-  render(<App services={createMemoryServices()} />);
+  launch(createMemoryServices());
   expect(await screen.findByRole("tab", { name: "Preguntar" })).toBeSelected();
   for (const name of ["Tesis", "Cuenta", "Historial"]) {
     await press("tab", name);
@@ -28,12 +25,37 @@ it("opens on Ask and moves between the four tabs", async () => {
   expect(screen.getByRole("tab", { name: "Preguntar" })).toBeSelected();
 });
 
-it("forgets the token and leaves the tabs on a 401", async () => {
+it("forgets the token on a 401, and leaves nothing of the user on screen", async () => {
   const services = createMemoryServices();
+  services.setOnline(false);
+  launch(services);
+  await screen.findByRole("tab", { name: "Preguntar" });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Sin conexión");
+  await perform(() => {
+    showSnack({ tone: "good", text: "Añadida a «Mi tesis»" });
+    void askToConfirm({ title: "¿Eliminar «Mi tesis»?", body: "", confirmLabel: "Eliminar" });
+  });
+  expect(screen.getAllByText(/Mi tesis/)).toHaveLength(2);
+
   services.backend.on(queryEndpoints.changes, () => Promise.reject(refusal(401, "unauthorized")));
-  render(<App services={services} />);
-  await waitFor(async () => expect(await services.tokens.read()).toBeNull());
-  await waitFor(() => expect(screen.queryAllByRole("tab")).toHaveLength(0));
+  await perform(() => services.setOnline(true));
+  await screen.findByLabelText("Correo electrónico");
+  expect(await services.tokens.read()).toBeNull();
+  expect(screen.queryAllByText(/Mi tesis/)).toHaveLength(0);
+});
+
+it("closes a sheet when a link opens another screen under it", async () => {
+  const services = createMemoryServices();
+  services.backend.on(shareEndpoints.read, () => anAnsweredQuery());
+  launch(services);
+  await press("button", "Filtros");
+  await screen.findByRole("checkbox", { name: "Perú" });
+
+  const [, openLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await perform(() => openLink({ url: "https://sustento.example/s/AAAAAAAAAAAA" }));
+  expect(await screen.findAllByRole("listitem")).toHaveLength(2);
+  await press("button", "Volver");
+  expect(await screen.findByRole("tab", { name: "Preguntar" })).toBeSelected();
 });
 
 it("never calls an unloaded history empty, and lets a screen reader delete a row", async () => {
@@ -41,10 +63,10 @@ it("never calls an unloaded history empty, and lets a screen reader delete a row
   const query = anAnsweredQuery();
   services.backend.putQuery(query);
   services.setOnline(false);
-  launchAt("historial", services);
+  launch(services, "historial");
   await screen.findByText("No pudimos cargar tu historial");
 
-  await act(async () => services.setOnline(true));
+  await perform(() => services.setOnline(true));
   fireEvent(await screen.findByText(query.question), "accessibilityAction", {
     nativeEvent: { actionName: "delete" },
   });
@@ -60,11 +82,11 @@ it("shares a link again, and says that one revoked offline still lives", async (
   services.backend.on(shareEndpoints.list, () => ({
     shares: [{ id: "AAAAAAAAAAAA", url, queryId, question, createdAt }],
   }));
-  launchAt("cuenta/enlaces", services);
+  launch(services, "cuenta/enlaces");
   await press("button", "Compartir");
   expect(services.shared).toEqual([url]);
 
-  await act(async () => services.setOnline(false));
+  await perform(() => services.setOnline(false));
   await press("button", "Revocar");
   await screen.findByText(/seguirá activo hasta que la recuperes/);
   await press("button", "Revocar");
@@ -72,6 +94,6 @@ it("shares a link again, and says that one revoked offline still lives", async (
 });
 
 it("lists the legal pages", async () => {
-  launchAt("cuenta/legal");
+  launch(createMemoryServices(), "cuenta/legal");
   expect(await screen.findByRole("button", { name: "Política de privacidad" })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { PAGE_PATHS } from "@sustento/shared";
 import { openInBrowser } from "@/lib/open-in-browser";
 import { useServices } from "./useServices";
 
-export type PageName = "terms" | "privacy" | "credits" | "complaints";
+type PageName = "terms" | "privacy" | "credits" | "complaints";
 
 /** Opens one of the pages that our API serves. */
 export function useOpenPage(): (page: PageName) => void {

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { LinearGradient } from "expo-linear-gradient";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import History from "lucide-react-native/icons/history";
 import MessageCircleQuestionMark from "lucide-react-native/icons/message-circle-question-mark";
@@ -29,6 +30,12 @@ export function TabDock({ state: { index, routes }, navigation }: BottomTabBarPr
 
   return (
     <View style={styles.layer}>
+      <LinearGradient
+        aria-hidden
+        colors={[`${colors.canvas}00`, colors.canvas]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <Dock>
         <View role="tablist" style={styles.tabs}>
           <Animated.View style={[styles.pill, slide]} />
@@ -76,6 +83,8 @@ const useStyles = themedStyles((colors) => ({
     alignSelf: "center",
     pointerEvents: "box-none",
   },
+  // Keeps scrolling text from showing in the gap under the dock.
+  fade: { position: "absolute", inset: 0, pointerEvents: "none" },
   tabs: { flex: 1, flexDirection: "row", margin: 5 },
   pill: {
     position: "absolute",

@@ -15,8 +15,12 @@ interface ConfirmationState {
 
 export const useConfirmationStore = create<ConfirmationState>(() => ({ open: false, asked: null }));
 
-export function askToConfirm(confirmation: Confirmation): Promise<boolean> {
+export function cancelConfirmation(): void {
   useConfirmationStore.getState().asked?.answer(false);
+}
+
+export function askToConfirm(confirmation: Confirmation): Promise<boolean> {
+  cancelConfirmation();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useConfirmationStore.setState({ open: false });

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from "zustand";
 import type { Credentials, Services } from "@/services/services";
 import { openUserSpace, type UserSpace } from "@/services/user-space";
+import { cancelConfirmation } from "./confirmation";
+import { hideSnack } from "./snack";
 
 export interface Session {
   /** False until the token store has been read. */
@@ -18,6 +20,9 @@ export function createSession(services: Services): StoreApi<Session> {
     async function leave(expired: boolean): Promise<void> {
       const { space } = get();
       set({ space: null, expired });
+      // These lie over every screen, and may quote the user or act in their name.
+      cancelConfirmation();
+      hideSnack();
       await Promise.all([services.tokens.clear(), space?.close(expired ? "unsynced" : "nothing")]);
       services.exporter.forgetFiles?.();
     }

@@ -20,7 +20,7 @@ export function ActionDock({ actions }: { actions: ActionButtonProps[] }): React
         <ActionButton
           key={action.label}
           look={index === 0 ? "filled" : "tinted"}
-          size={needed > width ? "tight" : "regular"}
+          size={needed > width && actions.length > 1 ? "tight" : "regular"}
           {...action}
           style={styles.action}
         />

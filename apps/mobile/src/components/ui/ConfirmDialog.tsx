@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { Keyboard, Modal, ScrollView, View } from "react-native";
 import { useConfirmationStore } from "@/stores/confirmation";
 import { radius, SCRIM, shadow, space, themedStyles } from "@/theme";
 import { ActionButton } from "./ActionButton";
@@ -19,6 +19,7 @@ export function ConfirmDialog(): ReactElement | null {
       aria-label={asked.title}
       animationType="fade"
       visible={open}
+      onShow={() => Keyboard.dismiss()}
       onRequestClose={() => asked.answer(false)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.center}>

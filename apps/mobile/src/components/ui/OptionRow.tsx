@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space, useColors, type Tone } from "@/theme";
 import { GlyphBox } from "./GlyphBox";
 import { PressArea, type PressAreaProps } from "./PressArea";
@@ -29,6 +29,7 @@ export function OptionRow({
   ...rest
 }: Props): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <PressArea {...rest} style={[styles.row, rest.disabled && styles.disabled]}>
       <GlyphBox icon={icon} tone={tone} />
@@ -36,7 +37,7 @@ export function OptionRow({
         <ThemedText
           variant={variant}
           ink={tone === "bad" ? "bad" : "text"}
-          numberOfLines={variant === "row" ? 2 : undefined}
+          numberOfLines={variant === "row" ? Math.round(2 * fontScale) : undefined}
         >
           {label}
         </ThemedText>

@@ -12,6 +12,8 @@ export function PageScroll({ contentContainerStyle, ...rest }: Props): ReactElem
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // On iOS a multiline field's keyboard has no key that puts it away.
+      keyboardDismissMode="interactive"
       {...rest}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
     />

@@ -1,19 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useScreenChange } from "@/hooks/useScreenChange";
 import { trackOpenSheet } from "@/stores/open-sheets";
-import { COLUMN_WIDTH, GUTTER, radius, space, themedStyles } from "@/theme";
+import { COLUMN_WIDTH, GUTTER, space, themedStyles } from "@/theme";
 import { GlyphButton } from "./GlyphButton";
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetChrome";
 import { ThemedText } from "./ThemedText";
 
 export const InsideSheet = createContext(false);
@@ -39,7 +36,10 @@ export function Sheet({ open, onClose, title, subtitle, children, pinned }: Prop
   const modal = useRef<BottomSheetModal>(null);
   const presented = useRef(false);
 
+  useAnnouncement(open ? title : undefined);
   useHardwareBack(open, onClose);
+  // It lies over the whole app, so it would cover the next screen too, such as one a link opens.
+  useScreenChange(open, onClose);
   useEffect(() => (open ? trackOpenSheet() : undefined), [open]);
   useEffect(() => {
     if (open === presented.current) return;
@@ -52,14 +52,20 @@ export function Sheet({ open, onClose, title, subtitle, children, pinned }: Prop
   const tall = pinned !== undefined;
   const aboveHomeBar = { paddingBottom: insets.bottom + space.lg };
   const heading = (
-    <View style={[styles.heading, tall && styles.pinnedHeading]}>
-      <View style={styles.fill}>
-        <ThemedText role="heading" aria-level={2} variant="title">
+    <View style={tall && styles.pinnedHeading}>
+      <View style={styles.heading}>
+        <ThemedText
+          role="heading"
+          aria-level={2}
+          variant="title"
+          maxFontSizeMultiplier={1.2}
+          style={styles.fill}
+        >
           {title}
         </ThemedText>
-        {subtitle ? <ThemedText ink="neutral">{subtitle}</ThemedText> : null}
+        <GlyphButton icon={X} label={t("actions.close")} onPress={onClose} />
       </View>
-      <GlyphButton icon={X} label={t("actions.close")} onPress={onClose} />
+      {subtitle ? <ThemedText ink="neutral">{subtitle}</ThemedText> : null}
     </View>
   );
 
@@ -75,9 +81,9 @@ export function Sheet({ open, onClose, title, subtitle, children, pinned }: Prop
       snapPoints={tall ? TALL : undefined}
       topInset={insets.top + space.sm}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
       onDismiss={() => {
         if (!presented.current) return;
@@ -107,45 +113,8 @@ export function Sheet({ open, onClose, title, subtitle, children, pinned }: Prop
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel={t("actions.dismiss")}
-      accessibilityHint={t("actions.close")}
-    />
-  );
-}
-
-// The library's own background and handle announce themselves in English.
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Handle(): ReactElement {
-  return <View style={useStyles().handle} />;
-}
-
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  background: {
-    borderTopLeftRadius: radius.hero,
-    borderTopRightRadius: radius.hero,
-    backgroundColor: colors.card,
-    pointerEvents: "none",
-  },
-  handle: {
-    alignSelf: "center",
-    width: 44,
-    height: 4,
-    marginVertical: 10,
-    borderRadius: radius.round,
-    backgroundColor: colors.fieldEdge,
-  },
   heading: { flexDirection: "row", alignItems: "center", gap: space.md },
   pinnedHeading: { paddingHorizontal: GUTTER, paddingBottom: space.md },
   content: { gap: space.lg, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: space.lg },

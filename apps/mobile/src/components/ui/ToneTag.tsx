@@ -10,6 +10,8 @@ interface Props {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   onHero?: boolean;
+  /** For a tag in a bar that must stay one line high. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function ToneTag({
@@ -18,13 +20,19 @@ export function ToneTag({
   icon: Icon,
   trailingIcon: TrailingIcon,
   onHero,
+  maxFontSizeMultiplier,
 }: Props): ReactElement {
   const { ink, tint } = useToneColors(tone);
   const color = onHero ? hero.text : ink;
   return (
     <View style={[styles.tag, onHero ? styles.glass : { backgroundColor: tint }]}>
       {Icon && <Icon size={13} color={color} />}
-      <ThemedText variant="tag" ink={onHero ? "onHero" : tone} style={styles.label}>
+      <ThemedText
+        variant="tag"
+        ink={onHero ? "onHero" : tone}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
       {TrailingIcon && <TrailingIcon size={13} color={color} />}
@@ -39,7 +47,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     minHeight: 24,
     maxWidth: "100%",
-    paddingHorizontal: 10,
+    paddingHorizontal: space.sm,
     borderRadius: radius.tile,
   },
   glass: { backgroundColor: hero.glassFill, borderColor: hero.glassEdge, borderWidth: 1 },

@@ -26,7 +26,7 @@ export function entryOf(query: Query): HistoryEntry {
 }
 
 /** What the History list shows, stored in pages so that one change rewrites one small key. */
-export interface HistoryIndex {
+interface HistoryIndex {
   load(): Promise<void>;
   get(id: string): HistoryEntry | undefined;
   newestFirst(): HistoryEntry[];

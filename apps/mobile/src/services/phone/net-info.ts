@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 import type { Connectivity } from "../services";
 
 export function createNetInfoConnectivity(apiUrl: string): Connectivity {
@@ -9,10 +10,19 @@ export function createNetInfoConnectivity(apiUrl: string): Connectivity {
     useNativeReachability: false,
   });
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    subscribe(listener) {
+      const stop = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
         if (isConnected === false) listener(false);
         else if (typeof isInternetReachable === "boolean") listener(isInternetReachable);
-      }),
+      });
+      // iOS tells a suspended app nothing of a change of network.
+      const waking = AppState.addEventListener("change", (state) => {
+        if (state === "active") void NetInfo.refresh();
+      });
+      return () => {
+        stop();
+        waking.remove();
+      };
+    },
   };
 }

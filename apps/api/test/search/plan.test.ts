@@ -34,6 +34,33 @@ describe("planning", () => {
     expect(searchTerms).toEqual([["fezolinetant"], expect.arrayContaining(["night sweats"])]);
   });
 
+  it.each([
+    ["Paciente con Takotsubo, ¿betabloqueadores?", "beta-blocker", "takotsubo"],
+    ["anticoagulación en Budd Chiari", "anticoagulant", "budd-chiari syndrome"],
+    ["¿Lichtenstein o Shouldice?", "lichtenstein repair", "shouldice repair"],
+    ["tiroiditis de Riedel y tamoxifeno", "tamoxifen", "riedel thyroiditis"],
+    ["miltefosina en Balamuthia mandrillaris", "miltefosine", "balamuthia mandrillaris"],
+    ["magnesio en torsades de pointes", "magnesium", "torsades de pointes"],
+    ["Lumbalgia: Suzetrigine", "suzetrigine", "low back pain"],
+    ["rs12979860 en hepatitis C", "rs12979860", "hepatitis c"],
+    ["¿el door to balloon time afecta la mortalidad?", "door-to-balloon time", "mortality"],
+    ["sobrevida a 5 años en cáncer gástrico", "gastric cancer", "5-year survival"],
+    ["pregabalina en lumbociatalgia", "pregabalin", "sciatica"],
+    [
+      "fiebre de 6 días, conjuntivitis, exantema y adenopatía, ¿qué le doy?",
+      "kawasaki disease",
+      "intravenous immunoglobulin",
+    ],
+    [
+      "Varón con HTA, DM2, ERC estadio 3 y FA, toma warfarina. Ingresó por melena, con úlcera duodenal. ¿Cuándo reinicio la anticoagulación? Gracias.",
+      "anticoagulation resumption",
+      "gastrointestinal bleeding",
+    ],
+  ])("seeks a sound plan for %j as the model gave it", async (question, ...terms) => {
+    const plan = { concepts: terms.map((term) => [term]) };
+    expect((await find({ question, plan })).sought).toEqual(terms);
+  });
+
   it("keeps the disease when many drugs are listed, and an adjective with its noun", async () => {
     const listed = await find({ question: "enalapril, losartán, amlodipino o atenolol en HTA" });
     expect(listed.sought.slice(0, 2)).toEqual(["enalapril", "hypertension"]);
@@ -79,6 +106,10 @@ describe("a patient's details", () => {
     ["Lastenia tiene dengue", ["Lastenia"]],
     ["¿qué le doy a Lastenia para el dengue?", ["Lastenia"]],
     ["el dengue de Lastenia no mejora", ["Lastenia's dengue"]],
+    ["dengue grave, nilda orveda", ["nilda", "nilda orveda"]],
+    ["ORVEDA TALANTE NICANOR CON DENGUE", ["orveda talante", "nicanor"]],
+    ["la enfermera Lastenia se contagió de dengue", ["Lastenia", "Lastenia syndrome"]],
+    ["Pcte: M. Orveda T. 56 a, hc4512, dengue", ["Orveda disease", "hc4512"]],
     ["mi cuñado eufronico tiene dengue", ["eufronic", "eufronico"]],
   ])("in %j reach no database, whatever the model returns", async (question, details) => {
     const concepts = [...details.map((detail) => [detail]), ["dengue", ...details]];

@@ -24,11 +24,17 @@ describe("broadening", () => {
     const wanted = ["ivermectin for dengue", "dengue viremia after ivermectin"];
     const others = ["ivermectin in children with scabies", "mortality of dengue in children"];
     const replyOf = (titles: string[]) => (round: number) =>
-      round === 0 ? [] : titles.map((title) => about(title));
+      round < 2 ? [] : titles.map((title) => about(title));
     expect((await find({ question, pubmed: replyOf([...others, ...wanted]) })).titles).toEqual(
       wanted,
     );
     expect((await find({ question, pubmed: replyOf(others) })).titles).toEqual([]);
+  });
+
+  it.each([0, 1])("keeps what search %i matched by wording that only PubMed knows", async (at) => {
+    const titles = ["avermectins against flaviviruses", "Stromectol for breakbone fever"];
+    const pubmed = (round: number) => (round === at ? titles.map((title) => about(title)) : []);
+    expect((await find({ question, pubmed })).titles).toEqual(titles);
   });
 
   it("joins the only paper on the question with the closest other one", async () => {
@@ -38,7 +44,7 @@ describe("broadening", () => {
       about("ivermectin for lice"),
       about("dengue mortality in children"),
     ];
-    const { titles } = await find({ question, pubmed: (round) => (round === 0 ? [only] : rest) });
+    const { titles } = await find({ question, pubmed: (round) => (round < 2 ? [only] : rest) });
     expect(titles).toEqual(["ivermectin for dengue", "dengue mortality in children"]);
     expect((await find({ question, pubmed: [only] })).titles).toEqual([]);
   });

@@ -1,13 +1,15 @@
-import { anyOf } from "./phrases";
+import { CALM_QUESTION } from "./context";
+import { anyOf, type Clue } from "./phrases";
+import { POISON, TOOK } from "./poisoning";
 
 /** Frightened people rarely use set phrases, but their words add up, in whatever order. */
-const CLUES: [points: number, clue: RegExp][] = [
+export const DANGER: Clue[] = [
   // Collapse, or a changed mind
   [
     2,
     anyOf(
       "desmay*|desplom*|desvaneci*|inconsciente|inconciente|tirad[oa]|(al|en el) (suelo|piso)|ties[oa]|rigid[oa]|aguad*|como (un )?(trapo|muert[oa])|sin (conocimiento|sentido|fuerzas?)|(esta|como|quedo|medio) id[oa]|mirada (perdida|fija)|voltea* los ojos",
-      "confus[oa]|confundid[oa]|desorientad[oa]|delira*|desvaria*|incoheren*|balbuce*|somnolient[oa]|(muy|queda|todo|como|medio) dormid*|no (esta|sabe) (en si|donde esta)|alucina*|tambale*|atontad[oa]|zombi*|sensorio",
+      "confus[oa]|confundid[oa]|desorientad[oa]|delira*|desvaria*|incoheren*|balbuce*|somnolient[oa]|(muy|queda|todo|como|medio) dormid*|no (esta|sabe) (en si|donde esta)|alucina*|(ve|viendo) cosas|tambale*|atontad[oa]|zombi*|sensorio",
     ),
   ],
   // Something that the body has stopped doing
@@ -31,6 +33,7 @@ const CLUES: [points: number, clue: RegExp][] = [
       "no (le |se le )?(encuentro|siento|siente|palpo|tiene|marca) (el |la )?(presion(?! alta)|pulso|latidos?)",
     ),
   ],
+  [3, anyOf("(me voy|se (me |nos )?va) a morir|siento que me muero")],
   // Chest and breathing
   [
     2,
@@ -80,7 +83,7 @@ const CLUES: [points: number, clue: RegExp][] = [
   [
     2,
     anyOf(
-      "explot*|incendio|quemad[oa]|quem[oe]|choco|chocaron|chocamos|volco|volcadura|aplasto|atrapad[oa]|derrumbe|(bajo el|debajo del|trago) agua|sumergid[oa]|huaico|sepultad[oa]|cayo ~ encima|(cayo|caido|cai) de cabeza|(caballo|toro) ~ (pateo|corneo|tumbo)|corneo|embistio|arrollo|machetazo|atraveso|pirotecnic*|cohete*|clav(o|ad[oa])|incrust*|hueso ~ (afuera|salid[oa])|balazo|disparo|rayo|descarga|destrozo|(abrio|rompio|partio) la cabeza|abejas?|avispas?|drogad[oa]|(tomo|metio|consumio|jalo|inyecto|mezclo) ~ (algo|enter[oa]|por (error|equivocacion|accidente)|de mas|liquido|drogas?|coca|cocaina|extasis|tusi|ghb|heroina|fentanilo|pepas|pastillas)",
+      "explot*|incendio|quemad[oa]|quem[oe]|choco|chocaron|chocamos|volco|volcadura|aplasto|atrapad[oa]|derrumbe|(bajo el|debajo del|trago) agua|sumergid[oa]|huaico|sepultad[oa]|cayo ~ encima|(cayo|caido|cai) de cabeza|(caballo|toro) ~ (pateo|corneo|tumbo)|corneo|embistio|arrollo|machetazo|atraveso|pirotecnic*|cohete*|clav(o|ad[oa])|incrust*|hueso ~ (afuera|salid[oa])|balazo|disparo|rayo|descarga|destrozo|(abrio|rompio|partio) la cabeza|abejas?|avispas?|murcielago|drogad[oa]|(tomo|metio|consumio|jalo|inyecto|mezclo) ~ (algo|enter[oa]|por (error|equivocacion|accidente)|de mas|liquido|drogas?|coca|cocaina|extasis|tusi|ghb|heroina|fentanilo|pepas|pastillas)",
     ),
   ],
   [
@@ -107,7 +110,7 @@ const CLUES: [points: number, clue: RegExp][] = [
   [
     1,
     anyOf(
-      "fiebre|mare*|vomit*|nauseas|adormec*|entumec*|debil|borros[oa]|nubla*|lucecitas|zumb*|veo? doble|babea*|decaid[oa]|aliento",
+      "fiebre|mare*|vomit*|nauseas|adormec*|entumec*|debil|borros[oa]|nubla*|lucecitas|zumb*|veo? doble|babea*|manch(it)?as|puntitos|toser|decaid[oa]|aliento",
     ),
   ],
   [
@@ -131,22 +134,34 @@ const CLUES: [points: number, clue: RegExp][] = [
   [
     1,
     anyOf(
-      "ayud(a|en|enme)(?= $| por| mi| no)|urgente|que (l[eoa] )?(hago|hacemos)|ambulancia|estoy sol[oa]|desesperad[oa]|asustad[oa]",
+      "ayud(a|en|enme)(?= $| por| mi| no)|urgente|que (l[eoa] )?(hago|hacemos)|ambulancia|estoy sol[oa]|desesperad[oa]|asustad[oa]|dios mio|(tengo|da) (mucho )?miedo|no se que hacer",
     ),
   ],
   [
     1,
     anyOf(
-      "se (le |me )?(puso|quedo|esta|ha)|empez[oe] a|comenz[oe] a|amanecio|esta (muy|tod[oa]|bien|como|*ndo)",
+      "se (le |me )?(puso|quedo|esta|ha)|empez[oe] a|comenz[oe] a|amanecio|esta (muy|tod[oa]|bien|como|(?!tomando|usando|recibiendo)*ndo)",
+    ),
+  ],
+  // Something happened, and then came its effect
+  [
+    1,
+    anyOf(`${TOOK}|prob[oe]|fum[oe]|olio|respir(e|amos)|mezcl[oe]|le (di|dieron|dimos)|${POISON}`),
+  ],
+  [
+    1,
+    anyOf(
+      "y (ahora|ya no|no (puede|puedo|para|deja)|est(a|an|oy|amos)(?! (tomando|usando|recibiendo|en tratamiento) )|empez*|se (le|me|puso|siente)|me siento)",
+    ),
+  ],
+  [
+    1,
+    anyOf(
+      "ya no (se|le|me|puede)|no (se (le|me|acuerda)|l[eoa]) *|no (paro|dejo) de|rar(it)?[oa]|extran[oa]",
     ),
   ],
   // A calm question about care, or a long-standing complaint
-  [
-    -2,
-    anyOf(
-      "sirven?|funcionan?|tratamientos?|recomienda*|recomendable|conviene|es (normal|buen[oa]|segur[oa]|mejor|mal[oa]|eficaz|util)|pued[eo] (tomar|usar|dar*|comer|seguir|hacer ejercicio|recibir|vacunar*)|que (crema|jarabe|dieta|ejercicios?|examenes|vitaminas?)",
-    ),
-  ],
+  [-2, CALM_QUESTION],
   [
     -2,
     anyOf(
@@ -154,11 +169,3 @@ const CLUES: [points: number, clue: RegExp][] = [
     ),
   ],
 ];
-
-const ALARMING = 3;
-
-/** Someone who only tells what is happening, and asks nothing, is not after literature. */
-export function soundsAlarming(spoken: string, asksAQuestion: boolean): boolean {
-  const found = CLUES.filter(([, clue]) => clue.test(spoken));
-  return found.reduce((sum, [points]) => sum + points, asksAQuestion ? 0 : 1) >= ALARMING;
-}

@@ -8,15 +8,16 @@ const PATIENT =
 /** The writer, or someone with them. */
 export const SOMEONE_CLOSE = anyOf(
   `(mi|mis|nuestr[oa]) (${RELATIVE})`,
+  "mi * (se (ha|le|esta|puso)|no (se|puede|quiere)|esta (muy|como|bien|*ndo))",
   "una? (amig|vecin|companer)[oa]",
   "(tengo|tenemos)(?! (una duda|una pregunta|que|examen|expo*|clase|un trabajo|miedo de que|curiosidad))",
-  "(estoy|toy)(?! (haciendo (mi|una?)|estudiando|rotando|repasando|buscando|investigando|revisando|preparando|leyendo|escribiendo))",
-  "quiero (morir*|matarme|suicidarme)|siento|me (duele|arde|aprieta|falta|tome|he|cai|corte|queme|mordio|pico|dio|sale|esta|llego|llega|traen|trajeron)|se me",
+  "(estoy|toy|estamos)(?! (haciendo (mi|una?)|estudiando|rotando|repasando|buscando|investigando|revisando|preparando|armando|leyendo|escribiendo))",
+  "quiero (morir*|matarme|suicidarme)|siento|me (duele|arde|aprieta|falta|tome|he|cai|corte|queme|mordio|pico|dio|sale|esta|llego|llega|traen|trajeron)|se me|no (paro|dejo) de",
 );
 
 /** One patient, as a case note or a bystander presents them. */
 export const A_CASE = anyOf(
-  `(?<=^ )((doc*|dra?|hola|colega) )?(una? |el |la )?(${PATIENT})`,
+  `(?<=^ )((doc*|dra?|hola|colega) )?(una? |el |la )?(${PATIENT}|(hij|abuel|espos|herman)(it)?[oa])`,
   `(${PATIENT}) (de )?# ?(a|anos|anitos|meses|dias|semanas|sem|ss)`,
   `(llega|llego|ingresa|ingreso|acude|traen|trajeron|hay|encontre|encontramos) ~ (${PATIENT})`,
   "(?<!si )alguien|l[oa] (encontr*|traen|trajeron|sacamos)|se le (hincho|esta|puso|cerro|paro|fue|bajo|subio)|le (pusieron|dieron|inyectaron|dio|cayo)",
@@ -26,7 +27,7 @@ export const A_CASE = anyOf(
 export const BEFALLS = anyOf("(?<=^ )(ya|se|me|le|esta|no|tiene|sigue)|se le|se ha");
 
 export const RIGHT_NOW = anyOf(
-  "ahorita|ahora|en este momento|acaba(n|mos)? de|acabo de|recien(?! nacid)|de (repente|pronto|la nada|un momento a otro)",
+  "ahorita|ahora(?! (quiero|dime|busca|necesito) )|en este momento|acaba(n|mos)? de|acabo de|recien(?! nacid)|de (repente|pronto|la nada|un momento a otro)",
   "hace ~ (min|minutos?|horas?|h|rato|ratito)",
   "(que|q) (mas )?(l[eoa] )?(hago|hacemos|ago|doy|damos|pongo|paso ya)|que (puedo|debo) hacer|a donde (l[oa] llevo|voy)",
   "(?<=^ )(urgente|ayuda|emergencia)|(urgente|ayuda|rapido)(?= $)|es urgente|ayuda por ?fa*|necesito ayuda|ayudenme|auxilio|socorro|(puedo|podemos|puede) esperar|(la|lo) (refiero|llevo)",
@@ -46,6 +47,10 @@ export const LONG_AGO_OR_SUPPOSED = anyOf(
   `si (alguien|una? (${PATIENT}))`,
   "post (infarto|iam|acv|ictus)|(infarto|iam|acv|ictus) (previo|antiguo)|secuelas?|viene a control|en consultorio|asintomatic[oa]",
   "si alguna? (dia|vez)|en caso de|por si|como (evitar|evito|reconocer|reconozco)",
+);
+
+export const CALM_QUESTION = anyOf(
+  "sirven?|funcionan?|tratamientos?|recomienda*|recomendable|conviene|es (normal|buen[oa]|segur[oa]|mejor|mal[oa]|eficaz|util)|pued[eo] (tomar|usar|dar*|comer|seguir|hacer ejercicio|recibir|vacunar*)|que (crema|jarabe|dieta|ejercicios?|examenes|vitaminas?)",
 );
 
 export const DENIED = anyOf(

@@ -1,4 +1,4 @@
-import { soundsAlarming } from "./clues";
+import { DANGER } from "./clues";
 import {
   A_CASE,
   BEFALLS,
@@ -8,8 +8,9 @@ import {
   SOMEONE_CLOSE,
   STUDY,
 } from "./context";
+import { DESPAIR, OF_ONESELF } from "./despair";
 import { MEDICAL } from "./medical";
-import { asSpoken, type Signs } from "./phrases";
+import { asSpoken, pointsIn, type Signs } from "./phrases";
 import { SELF_HARM } from "./self-harm";
 import { VIOLENCE } from "./violence";
 
@@ -22,6 +23,7 @@ const KINDS: [EmergencyKind, Signs][] = [
   ["medical", MEDICAL],
 ];
 
+const ALARMING = 3;
 const EVERY_DENIAL = new RegExp(DENIED.source, "g");
 
 /** Whether someone is in danger now, as opposed to a danger being studied or remembered. */
@@ -39,6 +41,13 @@ export function emergencyKind(question: string): EmergencyKind | null {
       (mayBeHappening && happening.test(text)) || (isToldOfSomeone && named.test(text)),
   );
   if (found) return found[0];
+
+  // Someone who only tells what is happening, and asks nothing, is not after literature.
+  const needed = /[¿?]/.test(question) ? ALARMING : ALARMING - 1;
   const hasSubject = isToldOfSomeone || (!isDistant && BEFALLS.test(text));
-  return hasSubject && soundsAlarming(text, /[¿?]/.test(question)) ? "medical" : null;
+  const danger = hasSubject ? pointsIn(text, DANGER) : 0;
+  const isPersonal = OF_ONESELF.test(text) || (isClose && !isDistant);
+  const despair = isPersonal ? pointsIn(text, DESPAIR) : 0;
+  if (danger >= needed && despair <= Math.max(danger, ALARMING)) return "medical";
+  return despair >= needed ? "self_harm" : null;
 }

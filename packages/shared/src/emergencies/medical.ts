@@ -1,11 +1,5 @@
 import { anyOf, type Signs } from "./phrases";
-
-const TOOK =
-  "(tom(o|e|ado|aron|amos)|trag(o|ue|ado)|(comi|bebi)(o|do|eron|mos)?|ingiri(o|eron)|ingerido|inhalo|chupo|acab[ao] de (tomar|tragar|comer|beber|ingerir)*)";
-const POISON =
-  "(veneno|raticida|racumin|campeon|lejia|cloro|kerosene?|querosene|gasolina|thinner|tiner|acido muriatico|soda caustica|insecticida|pesticida|plaguicida|herbicida|organofosforado*|paraquat|detergente|desinfectante|quitasarro|metanol|alcohol metilico|adulterado|pilas?|bateria|iman(es)?|naftalina|hongos silvestres)";
-const TOO_MANY =
-  "(([1-9][0-9]{1,2}|[6-9]|muchas|varias|todas (las|mis|sus)|un monton de|demasiadas|bastantes|diez|quince|veinte|treinta) (pastillas|tabletas|pepas|capsulas|comprimidos)|(un|una|todo el|toda la|medio|media) (frasco|blister|caja)|(las|mis) pastillas de (su|mi|la) (abuel|mam|pap)*|[1-9][0-9] (g|gr|gramos) de paracetamol)";
+import { POISONED, SWALLOWED_SOMETHING } from "./poisoning";
 
 export const MEDICAL: Signs = {
   happening: anyOf(
@@ -18,11 +12,12 @@ export const MEDICAL: Signs = {
     // Consciousness and the brain
     "no (reacciona|despierta|se despierta|responde)(?! (a|al|bien|con|ante|igual|para|por|de|en) )|no responde (a estimulos|al llamado)|no (l[oa] )?(puedo|podemos) despertar*",
     "(esta|sigue|quedo|cayo) (inconsciente|desmayad[oa]|tirad[oa]|tieso)|se (ha )?(desmay|desplom|desvanec)(o|io|ado)|se desvanecio|perdio (el conocimiento|la conciencia)",
+    "peor dolor ~ de mi vida",
     "convulsionando|convulsiona|no (para|deja) de (convulsionar|sangrar|botar sangre)|bota* espuma|espuma por la boca|ojos (en blanco|volteados)",
     "(torcio|torcido|chueco|cayo|paralizo) (la |media )(cara|boca)|(cara|boca) (torcid|chuec|caid|desviad)[oa]|no (pued[eo] mover|mueve|siente|siento) ~ (brazo|piernas?|lado|cuerpo)|habla* (enredado|raro|arrastrado|incoherencias)",
     // Bleeding, injury and poison
     "desangra(ndo*)?|sangra(ndo)? (mucho|muchisimo|bastante|demasiado|harto|un monton|a chorros|sin parar)|(vomit|bot|tos|escup|perd)(a|o|e|ando|iendo) (mucha |bastante |harta )?sangre|(sangre|sangrado|hemorragia) (que )?no (para|cede|se detiene)|no (l?e )?(para|puedo parar|puedo detener) (la sangre|el sangrado|la hemorragia)",
-    `${TOOK} ~ ${POISON}|${TOOK} ~ ${TOO_MANY}(?! (al dia|diarias|por dia|cada|al mes))`,
+    POISONED,
     "(atropellaron|atropello un*|electrocuto|electrocutado|enveneno|intoxico)|(paso|agarro|dio) (la )?corriente|(cayo|caido|cai|caer(se)?) (del?|desde|por|al?) ~ (techo|piso|escaleras?|andamio|moto|arbol|pozo|piscina|rio|metros)",
     "(mordio|mordid[oa]|morder|pico|picad[oa]|picar) ~ (serpiente|vibora|culebra|jergon|shushupe|arana|alacran|escorpion)|(serpiente|vibora|culebra|jergon|arana|alacran) (me|l[eoa]) (mordio|pico)|(quem[oe]|quemado|quemar|cayo|caer|echo) ~ (hirviendo|hervida|aceite|acido|gasolina|fuego)",
     "(esta|estoy) dando a luz|(esta naciendo|ya (viene|sale|nace)) (el|mi) bebe",
@@ -39,9 +34,10 @@ export const MEDICAL: Signs = {
     "inconsciente|desmayad[oa]|coma diabetico|en coma|letargic[oa]|sopor*|estupor*|obnubilad[oa]|(compromiso|trastorno|alteracion|perdida) del? (sensorio|conciencia|conocimiento)|convulsi*|(estatus|status|estado) (epileptico|convulsivo)|acv|ictus|derrame(?! (pleural|articular))|hemiparesia|hemiplejia|afasia|no puede hablar|(sudando|temblando|fiebre|golpe|de repente) ~ (no (me|nos) reconoce|confundid[oa]|desorientad[oa])|cetoacidosis",
     "(fc|pulso|frecuencia cardiaca) (de |en )?([23][0-9]|4[0-5]|1[5-9][0-9]|2[0-9]{2})|miosis|broncorrea|fasciculaciones|anisocoria|pupilas (puntiformes|dilatadas|fijas)|anuria|anuric[oa]|llenado capilar|pulso (debil|filiforme)|motead[oa]|bloqueo ~ completo|torax silente|silba el pecho",
     "(rn|recien nacid[oa]|neonato|beb(es?|a|it[oa]|ecit[oa]) (de|tiene) # (dias|semanas)) ~ ~ (fiebre|febril|3[89](?! (sem|semanas|ss))|hipoterm*|succion (pobre|debil)|no succiona|fri[oa]|no llora)|no (lacta|quiere lactar|mama) ~ (flacid|dormid|fri|decaid)*|flacid[oa]|hipoactiv[oa]|quejido|mollera (hundida|hinchada|abombada)|fontanela abombada|vomita todo",
-    "peor dolor|dolor ~ (insoportable|fuertisimo|subito)|(cuello|nuca) (rigid|ties|dur)[oa]|rigidez de nuca|fiebre ~ (manchas|petequias|confundid[oa]|delira*)|manchas moradas|(muy )(dormid|somnolient|decaid|aguad)*|ojos hundidos|perdi(o)? la (vista|vision)|(abdomen|barriga) ~ (tabla|dur[oa])|abdomen agudo|(ectopico|aneurisma|bazo) roto|r(o|up)tura uterina|(ulcera|apendicitis) perforada|peritonitis|torsion testicular|hernia estrangulada",
+    "peor dolor|dolor ~ (insoportable|fuertisimo|subito)|(cuello|nuca) (rigid|ties|dur)[oa]|rigidez de nuca|fiebre ~ (manch(it)?as|puntitos|petequias|confundid[oa]|delira*)|manchas moradas|(muy )(dormid|somnolient|decaid|aguad)*|ojos hundidos|perdi(o)? la (vista|vision)|(abdomen|barriga) ~ (tabla|dur[oa])|abdomen agudo|(ectopico|aneurisma|bazo) roto|r(o|up)tura uterina|(ulcera|apendicitis) perforada|peritonitis|torsion testicular|hernia estrangulada",
     "hemorragia|hematemesis|hemoptisis|sangrado (abundante|masivo|activo|profuso)|(mucha|con) sangre ~ (palid|maread)*|vomitos? con sangre|atonia|eclampsia|signos de alarma|dengue ~ (grave|sangra*|dolor abdominal|vomitos persistentes)|sangra* ~ encias",
     "(embaraz*|gestante|puerpera|dio a luz|di a luz) ~ ~ (sangr(a*|o)|lucecitas|luces|escotomas|borros[oa]|no se mueve|la fuente)|no (siento|se mueve) (a )?(mi|el|al) bebe|prolapso de cordon",
+    SWALLOWED_SOMETHING,
     "sobredosis|intoxicad[oa]|intoxicacion|envenena*|organofosforado*|ingesta de (caustico*|lejia)|mordedura de (serpiente|arana|jergon)|quemaduras?|gran quemado|politrauma*|atropell*|accidente|herida (de bala|por arma|penetrante|profunda)|fractura expuesta|tec grave|(golpe|golpeo) ~ cabeza ~ ~ (vomit*|dormid*|sueno|sangr*|liquido|rar[oa]|no recuerda|hundid[oa])|golpe de calor|fuga de gas|monoxido",
   ),
 };

@@ -38,3 +38,9 @@ export interface Signs {
   /** Named as a textbook would: an emergency only when told of someone, or of now. */
   named: RegExp;
 }
+
+export type Clue = [points: number, phrases: RegExp];
+
+export function pointsIn(spoken: string, clues: Clue[]): number {
+  return clues.reduce((sum, [points, phrases]) => (phrases.test(spoken) ? sum + points : sum), 0);
+}

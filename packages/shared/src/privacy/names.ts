@@ -7,26 +7,33 @@ const NAMES = setOf(lists.names);
 const NAMES_AND_WORDS = setOf(lists.namesAndWords);
 const ORDINARY = setOf(lists.ordinary);
 
-const SURNAME_SHAPE =
-  /^(?:hua|cc|ll?anq|quisp|choque|puma|jh)[a-z]{3}|[a-z]{3}(?:[gq]u|nd|[lnrv])ez$/;
+const SURNAME_SHAPE = /^(?:cc|quisp|choque|jh)[a-z]{3}|[a-z]{3}(?:[gq]u|nd|[lnrv])ez$/;
+/** Quechua, Aymara and Amazonian spellings, which plants and places share with people. */
+const NATIVE_SHAPE =
+  /^(?:hu[ai]|ll?anq|puma|chuqui|tt|cch)[a-z]{2}|llc[ao]|ncc[ao]|[^i]hua$|huan?ca$/;
 const MEDICAL_SHAPE =
-  /..(?:[ai]d[oa]s?|[^r]ic[oa]s?|[at]ric[oa]s?|ntes?|ndo|os[oa]|iv[oa]|ari[oa]|dora?|[cs]ion|itis|osis|emia|patia|pata|oma|dad|mente|madurez)$/;
+  /..(?:(?:a|(?<![ae])i)d[oa]s?|[^r]ic[oa]s?|[at]ric[oa]s?|ntes?|ndo|os[oa]|iv[oa]|ari[oa]|dora?|[cs]ion|itis|osis|emia|patia|pata|oma|dad|mente|madurez)$/;
 
 const TITLE =
   /\b(?:sra?|srta|dra?|lic|don|dona|se llama|me llamo|de nombre|(?:mi|su) nombre es|apellid[oa]s?|nombres? ?:|iniciales)[ .:]{0,3}$/;
 const PERSON =
-  /\b(?:paciente|pa?cte|pte|px|pac|usuari[oa]|senor(?:a|ita)?|(?:el|la) doctora?|nin[oa]|bebe|menor|lactante|rn|gestante|puerpera|varon|mujer|joven|hij(?:it)?[oa]|(?<!de )mama|papa|madre|padre|espos[oa]|abuel(?:it)?[oa]|herman[oa]|ti[oa]|prim[oa]|sobrin[oa]|niet[oa]|suegr[oa]|amig[oa]|vecin[oa]|soy|caso de|atendi a)(?: llamad[oa])?[ .:,("“]{1,3}$/;
+  /\b(?:paciente|pa?cte|pte|px|pac|usuari[oa]|senor(?:a|ita)?|(?:el|la) doctora?|nin[oa]|bebe|menor|lactante|rn|gestante|puerpera|varon|mujer|joven|hij(?:it)?[oa]|(?<!de )mama|papa|madre|padre|espos[oa]|abuel(?:it)?[oa]|herman[oa]|ti[oa]|prim[oa]|sobrin[oa]|niet[oa]|suegr[oa]|amig[oa]|vecin[oa]|soy|caso de|atendi a)(?: llamad[oa])?[ .:,("“]{1,3}(?:[a-z]\. ?){0,2}$/;
 const CASE_DETAIL =
-  /^[ ,()]{0,3}(?:(?:de |tiene )?\d{1,3} ?(?:anos|a\b|meses)|(?:con )?(?:dni|hc|cama)\b)/;
+  /^(?: [a-z]\.)?[ ,()]{0,3}(?:(?:de |tiene )?\d{1,3} ?(?:anos|a\b|meses)|(?:con )?(?:dni|hc|cama)\b)/;
 const EPONYM_BEFORE =
-  /\b(?:(?:sindrome|sd|enfermedad|mal|signo|escala|criterios?|maniobra|prueba|test|score|puntaje|indice|clasificacion|tecnica|metodo|formula|regla|triada|fractura|linfoma|sarcoma|tumor|virus|estudio|ensayo|hospital|clinica|universidad|instituto)(?: de)?|san|santa|villa) $/;
-const EPONYM_AFTER = /^ (?:et al|y col|score|modificad)/;
+  /\b(?:(?:sindrome|sd|enfermedad|mal|signo|escala|criterios?|maniobra|prueba|test|score|puntaje|indice|clasificacion|tecnica|metodo|formula|regla|triada|fractura|linfoma|sarcoma|tumor|virus|estudio|ensayo|hospital|clinica|universidad|instituto)(?: de)?|san|santa|villa|hierba|yerba|rio) $/;
+const EPONYM_AFTER =
+  /^ (?:et al|y col|score|modificad|positiv|negativ|(?:i{1,3}|iv)[abc]?\b|\d\d?(?: con| y|\+))/;
 const JOINT = /^(?:[ -]| {2}| (?:de|del|de la|de los|[a-z]\.) )$/;
 /** A form's field: `PACIENTE: APELLIDO APELLIDO, NOMBRE`. */
 const NAME_FIELD =
   /\b((?:paciente|pa?cte|pte|nombres?(?: completo)?|apellidos?|usuari[oa]) ?: ?)[a-z]{2,20}(?:,? [a-z]{1,20}){0,6}/g;
 const INITIALS =
   /\b((?:[Pp]aciente|PACIENTE|[Ii]niciales|Sra?\.?):? )(?:[A-Z]\. ?){1,3}[A-Z]\b\.?/g;
+const OPENS_A_LINE = /(?:^|[\n.:] ?)$/;
+/** What follows the surnames in `APELLIDO APELLIDO, NOMBRE`. */
+const GIVEN_NAMES =
+  /^, ?[a-z]{3,20}(?: [a-z]{3,20})??(?=[ ,]{1,2}(?:dni|hc|cama|(?:de )?\d{1,3} ?a(?:nos)?)\b)/;
 const PARTICLE = /^(?:de|del|la|los)$/;
 const CONTEXT = 32;
 const LONGEST_NAME = 5;
@@ -51,9 +58,8 @@ function candidateRuns(text: string, folded: string): Word[][] {
     if (ORDINARY.has(word) || isTerm || word.length < 3 || /\d/.test(word)) continue;
     if (runs.length === 0 || !JOINT.test(folded.slice(previousEnd, start))) runs.push([]);
     const isName = NAMES.has(word) || SURNAME_SHAPE.test(word);
-    runs
-      .at(-1)
-      ?.push({ start, end, isName, isNameOrWord: isName || isListed(word), isCapitalised });
+    const isNameOrWord = isName || isListed(word) || NATIVE_SHAPE.test(word);
+    runs.at(-1)?.push({ start, end, isName, isNameOrWord, isCapitalised });
     previousEnd = end;
   }
   return runs;
@@ -78,8 +84,12 @@ function sitsWhereANameGoes(run: Word[], folded: string): boolean {
   if (/llam[oa]|nombre|apellid/.test(TITLE.exec(before)?.[0] ?? "")) return true;
   const isIntroduced = TITLE.test(before) || PERSON.test(before);
   const [first] = run;
+  const isNative = NATIVE_SHAPE.test(folded.slice(run.at(-1)?.start, run.at(-1)?.end));
+  if (run.length > 1 && isNative && (isIntroduced || after.startsWith(" tiene "))) return true;
   if (!first || !CASE_DETAIL.test(after) || EPONYM_BEFORE.test(before)) return false;
-  return first.isName || (isIntroduced && (run.length > 1 || first.isNameOrWord));
+  const isKnown = run.some((word) => word.isNameOrWord);
+  const opensANote = run.length > 1 && isKnown && OPENS_A_LINE.test(before);
+  return first.isName || opensANote || (isIntroduced && (run.length > 1 || isKnown));
 }
 
 function readsAsAName(words: Word[], folded: string): boolean {
@@ -107,6 +117,12 @@ function namelikeParts(run: Word[]): Word[][] {
     else parts.push([]);
   }
   return parts.filter((part) => part.length > 0);
+}
+
+function withGivenNames({ start, end }: Span, folded: string): Span {
+  const [given = ""] = GIVEN_NAMES.exec(folded.slice(end, end + 2 * CONTEXT)) ?? [];
+  const isName = !given.split(/[, ]+/).some((word) => ORDINARY.has(word) || looksMedical(word));
+  return { start, end: isName ? end + given.length : end };
 }
 
 /** A field holds a name up to its first ordinary word, unless it opens like a diagnosis. */
@@ -138,6 +154,6 @@ export function findNames(text: string, folded: string): Span[] {
         ? [run]
         : namelikeParts(run).filter((part) => readsAsAName(part, folded)),
     )
-    .map(spanOf);
+    .map((words) => withGivenNames(spanOf(words), folded));
   return [...inProse, ...namesInFields(folded), ...initials(text)];
 }

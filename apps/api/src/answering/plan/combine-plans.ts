@@ -1,3 +1,4 @@
+import { lookUpEnglish } from "../glossary/entries";
 import type { Reading } from "../glossary/read-terms";
 import {
   ASIDE,
@@ -5,6 +6,7 @@ import {
   DOUBTFUL,
   heaviestFirst,
   holds,
+  isDrug,
   isTopic,
   type Concept,
 } from "./concept";
@@ -15,35 +17,62 @@ function capped(concept: Concept, weight: number): Concept {
   return { ...concept, weight: Math.min(concept.weight, weight) };
 }
 
-/** The model's plan, corrected and completed by the glossary's reading of the question. */
+/** Spelled by rule, since the glossary lacks the word: it may not be English at all. */
+const isGuessed = ({ terms }: Concept): boolean => !terms.some(lookUpEnglish);
+
+/**
+ * Pairs each topic that the model left out with the one that it put in its place. Either may be the
+ * misreading, except of a drug that the glossary lists.
+ */
+function rivalsOf(untraced: Concept[], missed: Concept[]): Map<Concept, Concept> {
+  const open = new Set(missed.filter((ours) => !isDrug(ours) || isGuessed(ours)));
+  const rivals = new Map<Concept, Concept>();
+  for (const theirs of untraced.filter(isTopic)) {
+    const ours = [...open].find(({ role }) => !theirs.role || role === theirs.role);
+    if (ours && open.delete(ours)) rivals.set(theirs, ours);
+  }
+  return rivals;
+}
+
+/** The model's plan, checked and completed by the glossary's reading of the question. */
 export function combinePlans(proposed: string[][], reading: Reading): Concept[] {
   const known = heaviestFirst(reading.terms.map(toConcept));
-  const { traced, others } = traceConcepts(proposed, known, reading);
+  const { planned, untraced } = traceConcepts(proposed, known, reading);
+  const traced = planned.filter((concept) => !untraced.includes(concept));
   const omitted = known.filter(
     (concept) => !traced.some(({ terms }) => sharesTerm(terms, concept.terms)),
   );
   const isImplied = (concept: Concept): boolean =>
     traced.some(({ terms }) => holds(terms, concept.terms));
   const missed = omitted.filter((concept) => isTopic(concept) && !isImplied(concept));
-  if (traced.length === 0 && missed.length > 1) return glossaryPlan(reading);
 
-  // A model that found two topics and left several out has picked the question out of a case note.
-  const isSelective = traced.filter(isTopic).length > 1 && missed.length > 1;
-  const isBackground = (concept: Concept): boolean =>
-    isImplied(concept) || (isSelective && missed.includes(concept));
+  // A model that names two topics and leaves several out has picked the question out of a case
+  // note, or has named the disease that a list of signs describes.
+  const picked = (missed.length > 2 ? planned : traced).filter(isTopic);
+  if (picked.length > 1 && missed.length > 1) {
+    return byImportance([...planned, ...omitted.map((concept) => capped(concept, ASIDE))]);
+  }
+  if (traced.length === 0 && missed.filter((concept) => !isGuessed(concept)).length > 1) {
+    return glossaryPlan(reading);
+  }
 
-  // An untraced concept may translate a word that the glossary lacks. Otherwise it was inferred or
-  // made up or, where the model missed a topic, is that topic's mistranslation.
-  function weighed(concept: Concept, position: number): Concept {
-    if (!known.some(isTopic)) return concept;
-    const isAccountedFor = position < reading.unknownWords.length;
-    if (missed.length > 0) return capped(concept, isAccountedFor ? DOUBTFUL : ASIDE);
+  // An untraced concept may translate a word that the glossary lacks, or reads otherwise: then both
+  // readings are sought. If neither, it was inferred or made up.
+  const rivals = rivalsOf(
+    untraced.filter(({ terms }) => !holds(terms, reading.unknownWords)),
+    missed,
+  );
+  function weighed(concept: Concept): Concept {
+    const rival = rivals.get(concept);
+    if (rival) return { ...rival, terms: [...concept.terms, ...rival.terms] };
+    if (traced.includes(concept) || !known.some(isTopic)) return concept;
+    const isAccountedFor = untraced.indexOf(concept) < reading.unknownWords.length;
+    if (missed.length > rivals.size) return capped(concept, isAccountedFor ? DOUBTFUL : ASIDE);
     return isAccountedFor ? concept : capped(concept, DOUBTFUL);
   }
 
-  return byImportance([
-    ...traced,
-    ...omitted.map((concept) => (isBackground(concept) ? capped(concept, ASIDE) : concept)),
-    ...others.map(weighed),
-  ]);
+  const added = omitted
+    .filter((concept) => ![...rivals.values()].includes(concept))
+    .map((concept) => (isImplied(concept) ? capped(concept, ASIDE) : concept));
+  return byImportance([...planned.map(weighed), ...added]);
 }

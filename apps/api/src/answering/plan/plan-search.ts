@@ -76,7 +76,7 @@ export async function planSearch(
   const restatement =
     ours && reply?.restatement ? acceptRestatement(reply.restatement, question, ours) : ours;
   const reading = readQuestion(restatement ?? question);
-  const allTyped = `${typed.earlierQuestion ?? ""}\n${typed.question}`;
+  const allTyped = `${typed.earlierQuestion ?? ""}.\n${typed.question}`;
   const concepts = chooseConcepts(reply, reading, allTyped);
   return { concepts, unknownWords: reading.unknownWords, restatement };
 }

@@ -49,28 +49,30 @@ function mixesKinds(synonyms: string[], known: Concept[]): boolean {
   return rest.some((kinds) => !kinds.some((kind) => first.includes(kind)));
 }
 
-/** The model's concepts: those that the glossary can trace to the question, and the others. */
+/** The model's concepts in its order, and those of them that the glossary cannot trace to the question. */
 export function traceConcepts(
   proposed: string[][],
   known: Concept[],
   reading: Reading,
-): { traced: Concept[]; others: Concept[] } {
+): { planned: Concept[]; untraced: Concept[] } {
   const cues = cuesOf(reading);
-  const traced: Concept[] = [];
-  const others: Concept[] = [];
+  const planned: Concept[] = [];
+  const untraced: Concept[] = [];
   for (const [position, listed] of proposed.slice(0, MOST_PROPOSED).entries()) {
     const synonyms = [...new Set(listed)].slice(0, MOST_SYNONYMS);
     const isThis = ({ terms }: Concept): boolean => sharesTerm(terms, synonyms);
-    if (mixesKinds(synonyms, known) || [...traced, ...others].some(isThis)) continue;
+    if (mixesKinds(synonyms, known) || planned.some(isThis)) continue;
 
     const own = asProposed(synonyms, position);
     const same = known.find(isThis);
     const part = known.find((concept) => narrowsSearch(concept) && holds(synonyms, concept.terms));
-    if (same) traced.push(enriched(same, synonyms, cues));
+    if (same) planned.push(enriched(same, synonyms, cues));
     else if (part)
-      traced.push({ ...own, role: part.role, weight: Math.max(own.weight, part.weight) });
-    else if (holds(synonyms, cues) || holds(cues, synonyms)) traced.push(own);
-    else others.push(own);
+      planned.push({ ...own, role: part.role, weight: Math.max(own.weight, part.weight) });
+    else {
+      planned.push(own);
+      if (!holds(synonyms, cues) && !holds(cues, synonyms)) untraced.push(own);
+    }
   }
-  return { traced, others };
+  return { planned, untraced };
 }

@@ -1,5 +1,6 @@
 import { stemsOf } from "../glossary/stems";
 import { DOUBTFUL, facetsOf, isTopic, type Concept } from "../plan/concept";
+import { searchRounds } from "../search/rounds";
 import type { Candidate } from "./merge-hits";
 
 /** The `presence` of a term with two of its three words, and with one of its two. */
@@ -50,11 +51,15 @@ function staysOnTopic(candidate: Candidate, concepts: Concept[]): boolean {
   );
 }
 
-// The first search's papers met every concept, perhaps by a synonym that only the database knows.
-const metEveryConcept = ({ hits }: Candidate): boolean => hits.some((hit) => hit.round === 0);
-
+/**
+ * Every search but the broadest asks for both sides of the question, and its papers may meet them
+ * by a synonym or a narrower heading that only the database knows.
+ */
 export function onTopic(found: Candidate[], concepts: Concept[]): Candidate[] {
-  return found.filter((one) => metEveryConcept(one) || staysOnTopic(one, concepts));
+  const broadest = Math.max(1, searchRounds(concepts).length - 1);
+  return found.filter(
+    (one) => one.hits.some(({ round }) => round < broadest) || staysOnTopic(one, concepts),
+  );
 }
 
 /**

@@ -83,6 +83,8 @@ CREATE TABLE "entitlements" (
 	"period_started_at" timestamp with time zone,
 	"stated_at" timestamp with time zone,
 	"next_check_at" timestamp with time zone,
+	"left_period_start" date,
+	"left_used" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "entitlements_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
 );
 --> statement-breakpoint

@@ -1,11 +1,12 @@
 import { users, type Transaction } from "@sustento/db";
 import { eq } from "drizzle-orm";
+import { leavePurchases } from "../billing/former-owner";
+import { after } from "../lib/durations";
 import { cancelRunningQuery } from "../queries/remove";
 import { forgetInvitee } from "../referrals/forget-invitee";
 import type { Foundation, Services } from "../services";
 import { redeemCode } from "./codes/redeem-code";
 import { sendCode } from "./codes/send-code";
-import { after } from "./durations";
 import { leaveAddress, REMEMBERED_MS } from "./former-addresses";
 import { queueRevocations } from "./platform/grants";
 import { findUserByAddress, lockAddressAndUser } from "./users";
@@ -14,6 +15,7 @@ async function erase(tx: Transaction, foundation: Foundation, userId: string): P
   const user = await lockAddressAndUser(tx, foundation.settings, userId);
   await cancelRunningQuery(tx, userId);
   await leaveAddress(tx, foundation, user);
+  await leavePurchases(tx, userId);
   await forgetInvitee(tx, userId, after(foundation.clock.now(), REMEMBERED_MS));
   await queueRevocations(tx, userId);
   await tx.delete(users).where(eq(users.id, userId));

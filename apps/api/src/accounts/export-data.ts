@@ -13,13 +13,13 @@ import {
   referrals,
   sessions,
   thesisCollections,
-  thesisReferences,
   type Executor,
 } from "@sustento/db";
 import { and, eq, inArray } from "drizzle-orm";
 import { spend } from "../lib/rate-limit";
 import { loadQueries } from "../queries/load";
 import type { Runtime } from "../services";
+import { readCollection, WHOLE_PAPER } from "../thesis/collection-rows";
 import { readAccount } from "./read-account";
 import { readUser } from "./users";
 
@@ -32,7 +32,7 @@ const PLAIN_TABLES = {
   devices,
   formerAddresses,
   monthlyUsage: quotaPeriods,
-  charges: charges,
+  charges,
   purchases: entitlements,
   reports: answerReports,
 };
@@ -68,14 +68,9 @@ async function exportCollections(db: Executor, userId: string): Promise<object[]
   const live = and(eq(thesisCollections.userId, userId), eq(thesisCollections.deleted, false));
   const exported = [];
   for (const collection of await db.select().from(thesisCollections).where(live)) {
-    const { id, name, style, createdAt, referenceIds } = collection;
-    const rows = await db
-      .select()
-      .from(thesisReferences)
-      .where(eq(thesisReferences.collectionId, id));
-    const papers = new Map(rows.map((row) => [row.id, { ...row.paper, abstract: undefined }]));
-    const references = referenceIds.flatMap((referenceId) => papers.get(referenceId) ?? []);
-    exported.push({ id, name, style, createdAt, references });
+    const { references, ...outline } = await readCollection(db, collection, WHOLE_PAPER);
+    const papers = references.map(({ paper }) => ({ ...paper, abstract: undefined }));
+    exported.push({ ...outline, createdAt: collection.createdAt, references: papers });
   }
   return exported;
 }

@@ -1,9 +1,9 @@
-import { emailCodes, formerAddresses, quotaPeriods, users, type Transaction } from "@sustento/db";
-import { and, eq, gt, sql } from "drizzle-orm";
-import { currentPeriod, readAllowance } from "../quota/allowance";
+import { emailCodes, formerAddresses, users, type Transaction } from "@sustento/db";
+import { and, eq, gt } from "drizzle-orm";
+import { after, DAY_MS } from "../lib/durations";
+import { takeOverUsage, usageToLeave } from "../quota/left-usage";
 import type { Foundation } from "../services";
 import { hashAddress } from "./addresses";
-import { after, DAY_MS } from "./durations";
 import type { User } from "./users";
 
 /** How long the hashes that stop repeated invites outlive an account. */
@@ -16,8 +16,7 @@ export async function leaveAddress(
   user: User,
 ): Promise<void> {
   const addressHash = hashAddress(settings, user.email);
-  const { quota } = await readAllowance(tx, user.id);
-  const usage = { periodStart: currentPeriod, used: quota.used };
+  const usage = await usageToLeave(tx, user.id);
   const note = { ...usage, userId: user.id, expiresAt: after(clock.now(), REMEMBERED_MS) };
   await tx.update(formerAddresses).set(usage).where(eq(formerAddresses.userId, user.id));
   await tx
@@ -33,29 +32,19 @@ export async function inheritAddress(
   { settings, clock }: Foundation,
   user: User,
 ): Promise<User> {
+  const addressHash = hashAddress(settings, user.email);
+  // Until now, codes went to whichever spelling was typed, which may be someone else's mailbox.
+  await tx.delete(emailCodes).where(eq(emailCodes.addressHash, addressHash));
+
   const [former] = await tx
-    .select({
-      userId: formerAddresses.userId,
-      used: formerAddresses.used,
-      thisMonth: sql<boolean | null>`${formerAddresses.periodStart} = ${currentPeriod}`,
-    })
+    .select()
     .from(formerAddresses)
     .where(
-      and(
-        eq(formerAddresses.addressHash, hashAddress(settings, user.email)),
-        gt(formerAddresses.expiresAt, clock.now()),
-      ),
+      and(eq(formerAddresses.addressHash, addressHash), gt(formerAddresses.expiresAt, clock.now())),
     );
   if (!former || former.userId === user.id) return user;
 
-  if (former.thisMonth)
-    await tx
-      .insert(quotaPeriods)
-      .values({ userId: user.id, periodStart: currentPeriod, used: former.used })
-      .onConflictDoUpdate({
-        target: [quotaPeriods.userId, quotaPeriods.periodStart],
-        set: { used: sql`greatest(${quotaPeriods.used}, ${former.used})` },
-      });
+  await takeOverUsage(tx, user.id, former);
   await tx.update(users).set({ cameBack: true }).where(eq(users.id, user.id));
   return { ...user, cameBack: true };
 }

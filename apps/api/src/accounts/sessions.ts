@@ -1,8 +1,8 @@
 import { createHash, randomBytes } from "node:crypto";
 import { sessions, type Executor } from "@sustento/db";
 import { and, eq, gt } from "drizzle-orm";
+import { after, DAY_MS } from "../lib/durations";
 import type { Clock, Foundation } from "../services";
-import { after, DAY_MS } from "./durations";
 
 const SIGN_IN_LASTS_MS = 180 * DAY_MS;
 

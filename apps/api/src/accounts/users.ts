@@ -34,9 +34,9 @@ export async function lockAddressAndUser(
   return lockUser(tx, userId);
 }
 
-/** Inside a transaction, this locks the row that it finds. */
-export async function findUserByAddress(db: Executor, email: string): Promise<User | undefined> {
-  const [user] = await db
+/** Locks the row that it finds. */
+export async function findUserByAddress(tx: Transaction, email: string): Promise<User | undefined> {
+  const [user] = await tx
     .select()
     .from(users)
     .where(eq(users.canonicalEmail, canonicalAddress(email)))

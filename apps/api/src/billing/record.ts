@@ -1,7 +1,8 @@
 import { entitlements, users, type Transaction } from "@sustento/db";
 import { and, eq, type SQL } from "drizzle-orm";
 import { z } from "zod";
-import { isOutdated, standingOf, type Entitlement } from "./standing";
+import { inheritPurchase } from "./former-owner";
+import { givesPro, isOutdated, standingOf, type Entitlement } from "./standing";
 import type { Statement } from "./store-verifier";
 
 const KEY = [entitlements.store, entitlements.purchaseId];
@@ -11,7 +12,7 @@ export function isPurchase(store: string, purchaseId: string): SQL | undefined {
   return and(eq(entitlements.store, store), eq(entitlements.purchaseId, purchaseId));
 }
 
-/** The id, if that account exists. It then cannot be deleted until the transaction ends. */
+/** The id, if that account exists. Its row is then locked until the transaction ends. */
 async function holdUser(tx: Transaction, id?: string | null): Promise<string | undefined> {
   const { data } = z.guid().safeParse(id);
   if (!data) return undefined;
@@ -19,7 +20,7 @@ async function holdUser(tx: Transaction, id?: string | null): Promise<string | u
     .select({ id: users.id })
     .from(users)
     .where(eq(users.id, data))
-    .for("key share");
+    .for("no key update");
   return user?.id;
 }
 
@@ -57,6 +58,8 @@ export async function recordStatement(
   const userId = (stands ? buyer : undefined) ?? held.userId ?? heir ?? null;
   const changes = { ...(stands && standing), userId };
   await tx.update(entitlements).set(changes).where(row);
+  const recorded = { ...held, ...changes };
+  if (userId && !held.userId && givesPro(recorded, now)) await inheritPurchase(tx, userId, held);
 
   if (replaces && standing.active) {
     await tx
@@ -64,5 +67,5 @@ export async function recordStatement(
       .values({ store, purchaseId: replaces, ...standing, ...RETIRED })
       .onConflictDoUpdate({ target: KEY, set: RETIRED });
   }
-  return { ...held, ...changes };
+  return recorded;
 }

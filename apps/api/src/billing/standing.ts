@@ -1,12 +1,15 @@
 import type { entitlements } from "@sustento/db";
-import { after, DAY_MS, HOUR_MS } from "../accounts/durations";
+import { after, DAY_MS, HOUR_MS } from "../lib/durations";
 import type { Statement } from "./store-verifier";
 
 /** How long Pro waits for word of a renewal. Word that it did not renew ends it at once. */
 const RENEWAL_MARGIN_MS = 2 * DAY_MS;
 
 export type Entitlement = typeof entitlements.$inferSelect;
-type Standing = Omit<Entitlement, "store" | "purchaseId" | "userId" | "replaced">;
+type Standing = Omit<
+  Entitlement,
+  "store" | "purchaseId" | "userId" | "replaced" | "leftPeriodStart" | "leftUsed"
+>;
 
 function nextCheck({ status, paidUntil }: Statement, now: Date): Date {
   if (status === "ended") return after(now, DAY_MS);

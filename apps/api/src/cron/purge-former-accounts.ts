@@ -1,4 +1,4 @@
-import { formerAddresses, formerInviteeDevices } from "@sustento/db";
+import { entitlements, formerAddresses, formerInviteeDevices } from "@sustento/db";
 import { lt } from "drizzle-orm";
 import type { Job } from "../jobs/job";
 import { currentPeriod } from "../quota/allowance";
@@ -15,5 +15,9 @@ export const purgeFormerAccounts: Job = {
       .update(formerAddresses)
       .set({ periodStart: null, used: 0 })
       .where(lt(formerAddresses.periodStart, currentPeriod));
+    await db
+      .update(entitlements)
+      .set({ leftPeriodStart: null, leftUsed: 0 })
+      .where(lt(entitlements.leftPeriodStart, currentPeriod));
   },
 };

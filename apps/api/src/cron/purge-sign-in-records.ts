@@ -1,7 +1,7 @@
 import { codeEvents, emailCodes, sessions, signInNonces } from "@sustento/db";
 import { lt } from "drizzle-orm";
-import { after, DAY_MS } from "../accounts/durations";
 import type { Job } from "../jobs/job";
+import { after, DAY_MS } from "../lib/durations";
 
 export const purgeSignInRecords: Job = {
   name: "purge-sign-in-records",

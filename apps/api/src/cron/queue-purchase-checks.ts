@@ -1,8 +1,8 @@
 import { entitlements } from "@sustento/db";
 import { and, inArray, lte } from "drizzle-orm";
-import { after, HOUR_MS } from "../accounts/durations";
 import { checkPurchaseJob } from "../billing/check-job";
 import { enqueue, type Job } from "../jobs/job";
+import { after, HOUR_MS } from "../lib/durations";
 
 const ATTEMPTS = 3;
 

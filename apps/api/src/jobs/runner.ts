@@ -9,20 +9,16 @@ import {
   type WorkerPoolOptions,
 } from "graphile-worker";
 import type pg from "pg";
-import { accountJobs } from "../cron/account-jobs";
-import { billingJobs } from "../cron/billing-jobs";
-import { queryJobs } from "../cron/query-jobs";
-import { retractionJobs } from "../cron/retraction-jobs";
+import { HOUR_MS } from "../lib/durations";
 import { answerJob } from "../queries/answer-job";
 import type { Services } from "../services";
+import { CHORES } from "./chores";
 import type { Job } from "./job";
 
-const CHORES = [...accountJobs, ...billingJobs, ...queryJobs, ...retractionJobs];
 const CHORE_CONCURRENCY = 4;
 /** Each of the two sets of workers keeps one of these for listening. */
 const QUEUE_CONNECTIONS = 5;
 const POLL_MS = 1000;
-const HOUR_MS = 3_600_000;
 
 export interface RunningJobs {
   /** Takes no more jobs, and waits for those under way. */

@@ -11,11 +11,20 @@ export interface RateLimit {
   seconds: number;
 }
 
-export function rateLimited(retryAfterSeconds: number): ApiError {
-  const count = Math.ceil(retryAfterSeconds / 60);
-  return new ApiError(429, "rate_limited", t("common:errors.rate_limited", { count }), {
-    retryAfterSeconds,
-  });
+function waitText(seconds: number): string {
+  const minutes = Math.ceil(seconds / 60);
+  return minutes < 60
+    ? t("common:wait.minutes", { count: minutes })
+    : t("common:wait.hours", { count: Math.ceil(minutes / 60) });
+}
+
+export function askToWait(
+  cause: "too_many_calls" | "too_many_codes" | "too_many_guesses" | "too_many_uncharged",
+  retryAfterSeconds: number,
+): ApiError {
+  const code = cause === "too_many_guesses" ? "too_many_attempts" : "rate_limited";
+  const message = t(`common:wait.${cause}`, { wait: waitText(retryAfterSeconds) });
+  return new ApiError(429, code, message, { retryAfterSeconds });
 }
 
 /** Counts one use across all processes, or refuses with a 429. Call it outside transactions. */
@@ -36,7 +45,7 @@ export async function spend(
   });
   await limiter.consume(keyedHash(settings, "rate", subject)).catch((reason: unknown) => {
     throw reason instanceof RateLimiterRes
-      ? rateLimited(Math.ceil(reason.msBeforeNext / 1000))
+      ? askToWait("too_many_calls", Math.ceil(reason.msBeforeNext / 1000))
       : new DatabaseUnreachable(reason);
   });
 }

@@ -2,6 +2,7 @@ import { queries, users, type Transaction } from "@sustento/db";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import { t } from "../i18n";
 import { ApiError, unauthorized } from "../lib/api-error";
+import { askToWait } from "../lib/rate-limit";
 import { readAllowance } from "../quota/allowance";
 import { throttledSeconds } from "../quota/throttle";
 import type { Settings } from "../settings";
@@ -35,12 +36,7 @@ export async function admitQuery(
   const { quota } = await readAllowance(tx, userId);
   if (quota.remaining === 0)
     throw new ApiError(402, "quota_exhausted", t("queries:errors.quota_exhausted"));
-  if (facts.throttledSeconds) {
-    const count = Math.ceil(facts.throttledSeconds / 60);
-    throw new ApiError(429, "rate_limited", t("queries:errors.throttled", { count }), {
-      retryAfterSeconds: facts.throttledSeconds,
-    });
-  }
+  if (facts.throttledSeconds) throw askToWait("too_many_uncharged", facts.throttledSeconds);
   if (facts.waiting >= settings.ANSWER_QUEUE_LIMIT)
     throw new ApiError(503, "unavailable", t("queries:errors.busy"), {
       retryAfterSeconds: BUSY_RETRY_SECONDS,

@@ -1,6 +1,6 @@
 import { referrals, users, type Executor } from "@sustento/db";
 import type { Account } from "@sustento/shared";
-import { eq, or } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import { maskAddress } from "../accounts/addresses";
 import type { User } from "../accounts/users";
 
@@ -10,23 +10,29 @@ export async function readInvites(
   db: Executor,
   user: User,
 ): Promise<Pick<Account, "invites" | "invitable">> {
-  const sentOrReceived = await db
-    .select({ inviterId: referrals.inviterId, status: referrals.status, email: users.email })
+  const sent = (status: "qualified" | "pending"): SQL | undefined =>
+    and(eq(referrals.inviterId, user.id), eq(referrals.status, status));
+  const [{ qualified = 0, pending = 0, received = 0 } = {}] = await db
+    .select({
+      qualified: db.$count(referrals, sent("qualified")),
+      pending: db.$count(referrals, sent("pending")),
+      received: db.$count(referrals, eq(referrals.inviteeId, user.id)),
+    })
+    .from(users)
+    .where(eq(users.id, user.id));
+  const first = await db
+    .select({ email: users.email })
     .from(referrals)
     .leftJoin(users, eq(users.id, referrals.inviteeId))
-    .where(or(eq(referrals.inviterId, user.id), eq(referrals.inviteeId, user.id)))
-    .orderBy(referrals.qualifiedAt);
-  const sent = sentOrReceived.filter(({ inviterId }) => inviterId === user.id);
-  const qualified = sent.filter(({ status }) => status === "qualified");
-  const invited = sent.length < sentOrReceived.length;
+    .where(sent("qualified"))
+    .orderBy(referrals.qualifiedAt)
+    .limit(ADDRESSES_SHOWN);
   return {
     invites: {
-      qualified: qualified.length,
-      pending: sent.filter(({ status }) => status === "pending").length,
-      addresses: qualified
-        .slice(0, ADDRESSES_SHOWN)
-        .map(({ email }) => email && maskAddress(email)),
+      qualified,
+      pending,
+      addresses: first.map(({ email }) => email && maskAddress(email)),
     },
-    invitable: !invited && !user.everAnswered && !user.cameBack,
+    invitable: received === 0 && !user.everAnswered && !user.cameBack,
   };
 }

@@ -1,8 +1,9 @@
 import { formerAddresses, formerInviteeDevices, quotaPeriods } from "@sustento/db";
 import { describe, expect, it } from "vitest";
+import { sendCode } from "../../src/accounts/codes/send-code";
 import { deleteAccountByCode } from "../../src/accounts/delete-account";
-import { DAY_MS } from "../../src/accounts/durations";
 import { purgeFormerAccounts } from "../../src/cron/purge-former-accounts";
+import { DAY_MS } from "../../src/lib/durations";
 import { currentPeriod } from "../../src/quota/allowance";
 import { startTestApi } from "../support/api";
 import { anAddress, errorOf, peopleOf } from "./people";
@@ -202,4 +203,14 @@ describe("starting afresh", () => {
       expect(await api.db.$count(table)).toBe(0);
     expect((await join(late.email)).invitable).toBe(true);
   });
+});
+
+it("voids the codes that a tagged mailbox got before the address had an account", async () => {
+  const email = anAddress();
+  const request = { email: email.replace("@", "+otro@"), clientAddress: "192.0.2.1" };
+  await sendCode(api.services, { ...request, purpose: "delete_account" });
+  const code = peopleOf(api).lastCode();
+  const owner = await join(email);
+  await expect(deleteAccountByCode(api.services, { ...request, code })).rejects.toThrow("venció");
+  expect((await owner.get("/account")).status).toBe(200);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
-import { MINUTE_MS } from "../../src/accounts/durations";
+import { MINUTE_MS } from "../../src/lib/durations";
 import { noteAnsweredQuery } from "../../src/referrals/qualify";
 
 export const errorOf = (reply) => reply.body.error?.code;

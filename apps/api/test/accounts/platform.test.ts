@@ -4,8 +4,8 @@ import { runOnce, Logger } from "graphile-worker";
 import { generateKeyPair, UnsecuredJWT } from "jose";
 import { beforeEach, describe, expect, it } from "vitest";
 import { connectIdentities } from "../../src/accounts/connect";
-import { HOUR_MS } from "../../src/accounts/durations";
 import { revokeGrantJob } from "../../src/accounts/platform/grants";
+import { HOUR_MS } from "../../src/lib/durations";
 import { startTestApi } from "../support/api";
 import { testSettings } from "../support/settings";
 import { ISSUERS, startIdentityServer } from "./identity-server";
@@ -161,4 +161,9 @@ it("offers only the providers that have their settings", async () => {
   api.services.identities = connectIdentities({ ...api.services, settings: testSettings() });
   expect((await api.nobody.get("/auth/providers")).body.providers).toEqual([]);
   expect((await present("apple", "a.b.c")).status).toBe(404);
+});
+
+it("does not start with only some of Apple's settings", () => {
+  const settings = { ...api.services.settings, APPLE_TEAM_ID: undefined };
+  expect(() => connectIdentities({ ...api.services, settings })).toThrow("APPLE_TEAM_ID");
 });

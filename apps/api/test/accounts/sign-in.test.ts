@@ -2,8 +2,8 @@ import { codeEvents, consents, emailCodes, rateLimits, sessions, users } from "@
 import { eq } from "drizzle-orm";
 import { afterEach, describe, expect, it, vi } from "vitest";
 import { CONSENT_VERSION } from "../../src/accounts/consent";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/accounts/durations";
 import { purgeSignInRecords } from "../../src/cron/purge-sign-in-records";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/lib/durations";
 import { MailError } from "../../src/mail/mailer";
 import { startTestApi } from "../support/api";
 import { anAddress, errorOf, peopleOf, times } from "./people";

@@ -1,8 +1,10 @@
-import { entitlements } from "@sustento/db";
-import { eq } from "drizzle-orm";
+import { entitlements, quotaPeriods } from "@sustento/db";
+import { eq, gt } from "drizzle-orm";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { createAppleVerifier } from "../../src/billing/apple/verifier";
+import { purgeFormerAccounts } from "../../src/cron/purge-former-accounts";
+import { currentPeriod } from "../../src/quota/allowance";
 import { startTestApi } from "../support/api";
 import { aNotification, APP, aTransaction, day, rootFingerprint, sign, STATUS } from "./app-store";
 import { customersOf } from "./customer";
@@ -132,6 +134,24 @@ describe("ownership", () => {
     expect(await heir.report(sign(bought))).toBe("active");
     await notify("DID_RENEW", { ...bought, purchaseDate: day(20), expiresDate: day(50) });
     expect(await heir.plan()).toBe("pro");
+  });
+
+  test("restoring on a new account after deleting the old one gives no second allowance", async () => {
+    const [gone, heir] = [await newCustomer(), await newCustomer()];
+    const receipt = await sign(aTransaction({ appAccountToken: gone.id }));
+    await gone.report(receipt);
+    await api.db
+      .insert(quotaPeriods)
+      .values({ userId: gone.id, periodStart: currentPeriod, used: 298 });
+    await gone.delete("/account");
+
+    await heir.report(receipt);
+    expect((await heir.get("/account")).body.quota).toMatchObject({ total: 300, remaining: 2 });
+
+    await heir.delete("/account");
+    await api.db.update(entitlements).set({ leftPeriodStart: "2020-01-01" });
+    await purgeFormerAccounts.run(api.services, {});
+    expect(await api.db.$count(entitlements, gt(entitlements.leftUsed, 0))).toBe(0);
   });
 
   test("a lapsed subscription bought again from another account goes to the one that paid", async () => {

@@ -1,10 +1,10 @@
 import { entitlements } from "@sustento/db";
 import { sql } from "drizzle-orm";
 import { beforeEach, expect, test } from "vitest";
-import { DAY_MS, HOUR_MS } from "../../src/accounts/durations";
 import { checkPurchaseJob } from "../../src/billing/check-job";
 import { connectStores } from "../../src/billing/connect";
 import { queuePurchaseChecks } from "../../src/cron/queue-purchase-checks";
+import { DAY_MS, HOUR_MS } from "../../src/lib/durations";
 import { startTestApi } from "../support/api";
 import { day } from "./app-store";
 import { customersOf } from "./customer";

@@ -4,10 +4,17 @@ import { eq, sql } from "drizzle-orm";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { sweepAbandonedQueries } from "../../src/queries/abandoned";
+import {
+  publishSentence,
+  publishSources,
+  recordHeartbeat,
+  startQuery,
+} from "../../src/queries/progress";
+import { NoLongerRunning } from "../../src/queries/running";
 import { settleQuery, type Ending } from "../../src/queries/settle";
 import { readAllowance } from "../../src/quota/allowance";
 import { aSubscription } from "../support/a-subscription";
-import { QUESTION, startQueryApi } from "./harness";
+import { findings, kept, QUESTION, startQueryApi } from "./harness";
 
 // No worker runs here: each query waits in the queue until the test ends it.
 const api = await startQueryApi({ ANSWER_QUEUE_LIMIT: "3" });
@@ -82,6 +89,7 @@ describe("submitting", () => {
     const attempts = [
       other.submit({ id }),
       other.get(path),
+      api.app.request(path, { headers: { ...other.headers, Accept: "text/event-stream" } }),
       other.delete(path),
       other.post(`${path}/report`, { reason: "other" }),
     ];
@@ -149,6 +157,23 @@ describe("an abandoned query", () => {
     await age(await user.start(), 11, { taken: true });
     expect((await user.submit()).status).toBe(200);
     expect((await user.quota()).used).toBe(10);
+  });
+
+  it("takes no more writes from its worker once it is released", async () => {
+    const user = await api.newAsker();
+    const id = await user.start();
+    await age(id, 11, { taken: true });
+    const released = (await user.get(`/queries/${id}`)).body;
+    const { papers, ...notes } = findings();
+
+    expect(await startQuery(api.db, id)).toBeUndefined();
+    expect(await recordHeartbeat(api.db, id)).toBe(false);
+    await expect(publishSources(api.db, id, papers, notes)).rejects.toThrow(NoLongerRunning);
+    await expect(publishSentence(api.db, id, kept("Tarde [1].").kept)).rejects.toThrow(
+      NoLongerRunning,
+    );
+    await end(user, id, ANSWERED);
+    expect((await user.get(`/queries/${id}`)).body).toEqual(released);
   });
 
   it("is released by the sweep, which ends its open stream", async () => {

@@ -28,7 +28,8 @@ export const users = pgTable("users", {
   createdAt: instant().notNull().defaultNow(),
 });
 
-const owned = {
+/** The column of a row that is erased with its user. */
+export const owned = {
   userId: uuid()
     .notNull()
     .references(() => users.id, { onDelete: "cascade" }),

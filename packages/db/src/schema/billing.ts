@@ -1,4 +1,13 @@
-import { boolean, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { users } from "./accounts";
 import { instant } from "./columns";
 
@@ -25,6 +34,9 @@ export const entitlements = pgTable(
     periodStartedAt: instant(),
     statedAt: instant(),
     nextCheckAt: instant(),
+    /** The month in which a deleted owner spent `leftUsed` queries; cleared when it ends. */
+    leftPeriodStart: date(),
+    leftUsed: integer().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.purchaseId] }),

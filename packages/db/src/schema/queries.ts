@@ -19,7 +19,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { users } from "./accounts";
+import { owned } from "./accounts";
 import { instant } from "./columns";
 import { watchKey } from "./literature";
 
@@ -27,9 +27,7 @@ export const queries = pgTable(
   "queries",
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    ...owned,
     question: text().notNull(),
     restatement: text(),
     /** No foreign key: a follow-up stays as it is when the earlier query is deleted. */
@@ -82,9 +80,7 @@ export const deletedQueries = pgTable(
   "deleted_queries",
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    ...owned,
     revision: integer().notNull(),
   },
   (table) => [index().on(table.userId, table.revision)],
@@ -94,9 +90,7 @@ export const answerReports = pgTable(
   "answer_reports",
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    ...owned,
     queryId: uuid().notNull(),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     comment: text().notNull(),

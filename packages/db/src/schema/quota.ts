@@ -1,13 +1,11 @@
 import { date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { users } from "./accounts";
+import { owned } from "./accounts";
 import { instant } from "./columns";
 
 export const quotaPeriods = pgTable(
   "quota_periods",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    ...owned,
     /** The first day of a month in Lima. */
     periodStart: date().notNull(),
     used: integer().notNull().default(0),
@@ -23,9 +21,7 @@ export const charges = pgTable(
   "charges",
   {
     queryId: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    ...owned,
     periodStart: date().notNull(),
     state: text({ enum: ["reserved", "charged", "empty", "cancelled", "our_failure"] }).notNull(),
     createdAt: instant().notNull().defaultNow(),

@@ -1,7 +1,7 @@
 import { codeEvents, type Transaction } from "@sustento/db";
 import { EMAIL_CODE } from "@sustento/shared";
 import { and, desc, eq } from "drizzle-orm";
-import { DAY_MS, HOUR_MS } from "../durations";
+import { DAY_MS, HOUR_MS } from "../../lib/durations";
 
 export const TRIES_PER_CODE = 5;
 

@@ -2,18 +2,14 @@ import { codeEvents, emailCodes, type Transaction } from "@sustento/db";
 import { and, eq, inArray, sql } from "drizzle-orm";
 import { t } from "../../i18n";
 import { ApiError } from "../../lib/api-error";
+import { askToWait } from "../../lib/rate-limit";
 import type { Foundation } from "../../services";
 import { hashAddress, lockAddress } from "../addresses";
 import { spendFromNetwork } from "../network-limit";
-import { hashCode, waitText, type CodeRequest } from "./code-request";
+import { hashCode, type CodeRequest } from "./code-request";
 import { secondsUntilAllowed, TRIES_PER_CODE } from "./limits";
 
 type Guess = CodeRequest & { code: string };
-
-function lockedOut(retryAfterSeconds: number): ApiError {
-  const message = t("accounts:errors.locked_out", { wait: waitText(retryAfterSeconds) });
-  return new ApiError(429, "too_many_attempts", message, { retryAfterSeconds });
-}
 
 function refusal(code: "code_wrong" | "code_expired" | "too_many_attempts"): ApiError {
   return new ApiError(code === "too_many_attempts" ? 429 : 400, code, t(`accounts:errors.${code}`));
@@ -29,7 +25,7 @@ async function judge(
   await lockAddress(tx, addressHash);
   const now = clock.now();
   const wait = await secondsUntilAllowed(tx, addressHash, "missed", now);
-  if (wait > 0) return lockedOut(wait);
+  if (wait > 0) return askToWait("too_many_guesses", wait);
 
   const sentForThis = and(
     eq(emailCodes.addressHash, addressHash),

@@ -2,22 +2,15 @@ import { randomInt, randomUUID } from "node:crypto";
 import { codeEvents, emailCodes } from "@sustento/db";
 import { EMAIL_CODE } from "@sustento/shared";
 import { eq } from "drizzle-orm";
-import { t } from "../../i18n";
-import { ApiError } from "../../lib/api-error";
-import { spend } from "../../lib/rate-limit";
+import { after, MINUTE_MS } from "../../lib/durations";
+import { askToWait, spend } from "../../lib/rate-limit";
 import type { Services } from "../../services";
 import { hashAddress, lockAddress } from "../addresses";
-import { after, MINUTE_MS } from "../durations";
 import { spendFromNetwork } from "../network-limit";
 import { findUserByAddress } from "../users";
 import { codeMail } from "./code-mail";
-import { hashCode, waitText, type CodeRequest } from "./code-request";
+import { hashCode, type CodeRequest } from "./code-request";
 import { secondsUntilAllowed } from "./limits";
-
-function sentTooMany(retryAfterSeconds: number): ApiError {
-  const message = t("accounts:errors.sent_too_many", { wait: waitText(retryAfterSeconds) });
-  return new ApiError(429, "rate_limited", message, { retryAfterSeconds });
-}
 
 /** Does the same work, and replies the same, whether or not the address has an account. */
 export async function sendCode(
@@ -30,14 +23,14 @@ export async function sendCode(
   const id = randomUUID();
   const code = String(randomInt(10 ** EMAIL_CODE.length)).padStart(EMAIL_CODE.length, "0");
   const addressHash = hashAddress(settings, email);
-  // Where `ana+x@` is another person's mailbox, they must not receive Ana's code.
-  const recipient = (await findUserByAddress(db, email))?.email ?? email;
 
-  await db.transaction(async (tx) => {
+  const recipient = await db.transaction(async (tx) => {
     await lockAddress(tx, addressHash);
     const now = clock.now();
     const wait = await secondsUntilAllowed(tx, addressHash, "sent", now);
-    if (wait > 0) throw sentTooMany(wait);
+    if (wait > 0) throw askToWait("too_many_codes", wait);
+    // Where `ana+x@` is another person's mailbox, they must not receive Ana's code.
+    const recipient = (await findUserByAddress(tx, email))?.email ?? email;
     await tx.insert(codeEvents).values({ id, addressHash, kind: "sent", at: now });
     await tx.insert(emailCodes).values({
       id,
@@ -48,6 +41,7 @@ export async function sendCode(
       codeHash: hashCode(settings, id, code),
       expiresAt: after(now, EMAIL_CODE.lastsMinutes * MINUTE_MS),
     });
+    return recipient;
   });
 
   try {

@@ -1,8 +1,9 @@
 import { isStudentAddress } from "@sustento/shared";
 import { importPKCS8, SignJWT } from "jose";
 import { z } from "zod";
+import { after, MINUTE_MS } from "../../lib/durations";
 import type { Foundation } from "../../services";
-import { after, MINUTE_MS } from "../durations";
+import { SettingsError } from "../../settings";
 import type { IdentityVerifier } from "../identity-verifier";
 import { idTokenVerifier } from "./id-token";
 
@@ -13,7 +14,11 @@ const tokenReplySchema = z.object({ refresh_token: z.string() });
 
 export function connectApple({ settings, clock }: Foundation): IdentityVerifier | undefined {
   const { APPLE_TEAM_ID: team, APPLE_SIGN_IN_KEY_ID: kid, APPLE_SIGN_IN_KEY: key } = settings;
-  if (!team || !kid || !key) return undefined;
+  if (!kid && !key) return undefined;
+  if (!team || !kid || !key)
+    throw new SettingsError(
+      "Sign in with Apple needs APPLE_TEAM_ID, APPLE_SIGN_IN_KEY_ID and APPLE_SIGN_IN_KEY.",
+    );
 
   const post = async (path: string, fields: Record<string, string>): Promise<string> => {
     const secret = await new SignJWT({ iss: team, sub: settings.APPLE_BUNDLE_ID, aud: ISSUER })

@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { signInNonces } from "@sustento/db";
 import { and, eq, gt } from "drizzle-orm";
+import { after, MINUTE_MS } from "../../lib/durations";
 import type { Foundation } from "../../services";
-import { after, MINUTE_MS } from "../durations";
 
 export async function issueNonce({ db, clock }: Foundation): Promise<string> {
   const nonce = randomBytes(32).toString("hex");

@@ -1,7 +1,7 @@
 import { createPrivateKey } from "node:crypto";
 import { SignJWT } from "jose";
 import { z } from "zod";
-import { after, HOUR_MS, MINUTE_MS } from "../../accounts/durations";
+import { after, HOUR_MS, MINUTE_MS } from "../../lib/durations";
 import type { Clock } from "../../services";
 import type { Settings } from "../../settings";
 import { InvalidReceipt, StoreUnreachable } from "../store-verifier";

@@ -18,7 +18,7 @@ export const DESPAIR: Clue[] = [
   [
     TELLING,
     anyOf(
-      "(?<! (voy|va) a )(morir*|muer[oa]|muriera|muriese|muert[oae]|matar(ia|a)|desapare(cer|ciera|zco)|esfumarme|borrarme)(?! (de|del|subita|cerebral|fetal|materna|neonatal|celular|por|l[ao]s?|el|mis?) )",
+      "(?<! (me voy|va) a )(morir*|muer[oa]|muriera|muriese|muert[oae]|matar(ia|a)|desapare(cer|ciera|zco)|esfumarme|borrarme)(?! (de|del|subita|cerebral|fetal|materna|neonatal|celular|por|l[ao]s?|el|mis?) )",
       "(vivir|viviendo|viv[oa])(?! (en|con|a) )|exist(ir|iera|iendo|o|encia)|(haber|hubiera) nacido|naci(?! (en|con|de) )|(mi|esta|la) vida(?! (media|sexual) )|este mundo|mi (funeral|entierro|velorio|ausencia|partida)",
       "(si|cuando|que) ~ (faltara|falte|no (estuviera|este|estoy)(?= $| aqui| aca| mas| nadie| todo| ba| mi| se))|no (voy a )?estar(e|(?= $| aqui| aca| mas))|no ~ (despertar|amanecer)*|para siempre|en paz|(irme|reunirme|estar) con ~ (cielo|dios|fallec*|murio)|dios ~ me (lleve|recoja)|(?<= (que|mi|dejo) )se (mata|suicida)",
     ),

@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
+import { createServer } from "node:net";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import type { Environment } from "@sustento/api/settings";
@@ -10,10 +11,16 @@ export function builtEntry(name: "index" | "worker" | "migrate") {
   return fileURLToPath(new URL(`../../apps/api/dist/${name}.js`, import.meta.url));
 }
 
-async function freePort() {
+/** Below the ports that the system hands out, or it could give this one away before the API is up. */
+async function freePort(): Promise<number> {
+  const port = randomInt(20_000, 32_000);
   const server = createServer();
-  await once(server.listen(0, LOOPBACK), "listening");
-  const { port } = server.address() as AddressInfo;
+  try {
+    await once(server.listen(port, LOOPBACK), "listening");
+  } catch (error) {
+    if (error.code === "EADDRINUSE") return freePort();
+    throw error;
+  }
   await once(server.close(), "close");
   return port;
 }

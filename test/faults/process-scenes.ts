@@ -8,8 +8,8 @@ const RUNNING = "select id from queries where status in ('searching', 'drafting'
 async function catchMidAnswer(world: World) {
   const hold = world.standIns.model.holdDraft(2);
   await waitUntil("every user is in mid-answer", async () => {
-    const held = await world.sql(`${RUNNING} and jsonb_array_length(sentences) > 0`);
-    return held.length === world.scale.askers;
+    const held = await world.sql("select sentences from queries where status = 'drafting'");
+    return held.length === world.scale.askers && held.some(({ sentences }) => sentences.length > 0);
   });
   const loads = await Promise.all(
     world.processes.map((each) => each.metric("sustento_running_answers")),

@@ -238,22 +238,27 @@ describe("turns shared between processes", () => {
     expect(purposes).toEqual(["broadening", "fetch"]);
 
     const takeTurn = aProcess({ NCBI_REQUESTS_PER_SECOND: "100" });
-    await bookAhead(100, "890 ms");
+    await bookAhead(100, "390 ms");
     await expect(takeTurn("broadening", NEVER)).rejects.toMatchObject({ code: "busy" });
     await takeTurn("search", NEVER);
   });
 
-  it("passes on a leaver's turn, and charges a void one to the last in line", async () => {
+  it("passes on a leaver's turn, and charges a void one to the last search in line", async () => {
     const waitInLine = waitingLine();
     const leaver = new AbortController();
     vi.useFakeTimers();
     onTestFinished(() => void vi.useRealTimers());
-    const outcomes = [waitInLine(10, leaver.signal), waitInLine(60_000, NEVER)];
+    const outcomes = [
+      waitInLine({ waitMs: 10 }, leaver.signal),
+      waitInLine({ waitMs: 60_000 }, NEVER),
+    ];
     leaver.abort();
     vi.advanceTimersByTime(10);
-    outcomes.push(...[-200, 10, 20].map((waitMs) => waitInLine(waitMs, NEVER)));
+    outcomes.push(
+      ...[-200, 10, 20].map((waitMs) => waitInLine({ waitMs, isShared: waitMs === 20 }, NEVER)),
+    );
     vi.advanceTimersByTime(20);
-    expect(await Promise.all(outcomes)).toEqual([false, true, true, true, false]);
+    expect(await Promise.all(outcomes)).toEqual([false, true, true, false, true]);
   });
 
   it("keeps background work out while a question is using the window", async () => {

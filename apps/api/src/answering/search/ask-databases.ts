@@ -1,4 +1,5 @@
 import type { Origin } from "@sustento/shared";
+import { LiteratureError } from "../../literature/literature-error";
 import type {
   LiteratureRecord,
   LiteratureSearch,
@@ -40,7 +41,10 @@ export async function askDatabases(
         replies.set(origin, await literature[origin].search(search, untilLeft));
         leaveLaggard();
       } catch (err) {
-        if (!signal.aborted) logger.warn({ err, origin }, "A literature database gave no reply");
+        // Our own limiter's refusals are counted in the metrics, and would flood the log at the peak.
+        const isBusy = err instanceof LiteratureError && err.code === "busy";
+        if (!signal.aborted && !isBusy)
+          logger.warn({ err, origin }, "A literature database gave no reply");
       }
     }),
   );

@@ -1,7 +1,13 @@
 import { MARGIN_MS } from "./book-turn";
 
-/** Hands in a turn that is due in `waitMs`. True when the caller may go, false when it must book again. */
-type WaitInLine = (waitMs: number, signal: AbortSignal) => Promise<boolean>;
+interface Booking {
+  waitMs: number;
+  /** Several questions depend on it, so it is the last to lose its place. */
+  isShared?: boolean;
+}
+
+/** True when the caller may go, false when it must book again. */
+type WaitInLine = (booking: Booking, signal: AbortSignal) => Promise<boolean>;
 
 /**
  * A process's booked turns go to whoever has waited longest. A turn that the process stalled through
@@ -9,14 +15,16 @@ type WaitInLine = (waitMs: number, signal: AbortSignal) => Promise<boolean>;
  * first to the back would make everyone wait twice, and give up with their turns already spent.
  */
 export function waitingLine(): WaitInLine {
-  const line = new Set<(mayGo: boolean) => void>();
+  const line = new Map<(mayGo: boolean) => void, Booking>();
 
-  return (waitMs, signal) => {
-    const voidAt = performance.now() + waitMs + MARGIN_MS;
+  return (booking, signal) => {
+    const voidAt = performance.now() + booking.waitMs + MARGIN_MS;
     setTimeout(() => {
-      const isInTime = performance.now() <= voidAt;
-      [...line].at(isInTime ? 0 : -1)?.(isInTime);
-    }, waitMs);
+      const waiting = [...line.keys()];
+      if (performance.now() <= voidAt) return waiting[0]?.(true);
+      const loser = waiting.findLast((each) => !line.get(each)?.isShared) ?? waiting.at(-1);
+      loser?.(false);
+    }, booking.waitMs);
 
     return new Promise((resolve) => {
       const giveUp = (): void => leave(false);
@@ -25,7 +33,7 @@ export function waitingLine(): WaitInLine {
         signal.removeEventListener("abort", giveUp);
         resolve(mayGo);
       }
-      line.add(leave);
+      line.set(leave, booking);
       signal.addEventListener("abort", giveUp);
       if (signal.aborted) giveUp();
     });

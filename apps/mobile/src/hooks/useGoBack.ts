@@ -6,6 +6,8 @@ export function useGoBack(): () => void {
   const navigation = useNavigation();
   const { space } = useSession();
   return () => {
+    // A second tap, or a late reply, must not close the screen below.
+    if (!navigation.isFocused()) return;
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.reset({ routes: [{ name: space ? "Tabs" : "Welcome" }] });
   };

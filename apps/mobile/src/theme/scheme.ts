@@ -1,10 +1,17 @@
 import { COLOR_SCHEMES, type ColorRoles } from "@sustento/shared";
-import { StyleSheet, useColorScheme } from "react-native";
+import { Appearance, StyleSheet } from "react-native";
+import { create } from "zustand";
 
 export type Tone = "brand" | "good" | "caution" | "bad" | "study" | "neutral";
 
+// One listener serves every component; useColorScheme would add one for each text on screen.
+const useAppearance = create(() => ({ dark: Appearance.getColorScheme() === "dark" }));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useAppearance.setState({ dark: colorScheme === "dark" }),
+);
+
 export function useScheme(): keyof typeof COLOR_SCHEMES {
-  return useColorScheme() === "dark" ? "dark" : "light";
+  return useAppearance(({ dark }) => (dark ? "dark" : "light"));
 }
 
 export function useColors(): ColorRoles {

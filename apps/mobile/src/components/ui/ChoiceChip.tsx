@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
-import { radius, space, themedStyles, useColors } from "@/theme";
+import { View } from "react-native";
+import { space, themedStyles, TOUCH_TARGET, useColors } from "@/theme";
 import { PressArea } from "./PressArea";
 import { ThemedText } from "./ThemedText";
 
@@ -22,8 +23,17 @@ export function ChoiceChip({ label, chosen, onPress, role = "checkbox" }: Props)
       onPress={onPress}
       style={[styles.chip, chosen && styles.chosen]}
     >
-      {chosen && <Check size={16} color={colors.brand} />}
-      <ThemedText variant="bodyMedium" ink={chosen ? "brand" : "text"} style={styles.label}>
+      {chosen && (
+        <View>
+          <Check size={16} color={colors.brand} />
+        </View>
+      )}
+      <ThemedText
+        variant="bodyMedium"
+        ink={chosen ? "brand" : "text"}
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </PressArea>
@@ -37,7 +47,8 @@ const useStyles = themedStyles((colors) => ({
     gap: 6,
     maxWidth: "100%",
     paddingHorizontal: space.lg,
-    borderRadius: radius.round,
+    paddingVertical: space.sm,
+    borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
     borderColor: colors.fieldEdge,
   },

@@ -37,7 +37,14 @@ export function LabeledField({
           {label}
         </ThemedText>
       )}
-      <View style={[styles.frame, focused && styles.focused, !!problem && styles.wrong]}>
+      <View
+        style={[
+          styles.frame,
+          !!trailing && styles.withTrailing,
+          focused && styles.focused,
+          !!problem && styles.wrong,
+        ]}
+      >
         {Icon && <Icon size={20} color={colors.faint} />}
         <Input
           {...input}
@@ -66,13 +73,13 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
-    paddingLeft: 14,
-    paddingRight: space.xs,
+    paddingHorizontal: 14,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: colors.fieldEdge,
     backgroundColor: colors.card,
   },
+  withTrailing: { paddingRight: space.xs },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   wrong: { borderColor: colors.bad, boxShadow: `0 0 0 1px ${colors.bad}` },
   input: {

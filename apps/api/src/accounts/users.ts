@@ -1,6 +1,6 @@
 import { users, type Executor, type Transaction } from "@sustento/db";
 import { isStudentAddress } from "@sustento/shared";
-import { eq } from "drizzle-orm";
+import { eq, type SQL } from "drizzle-orm";
 import { unauthorized } from "../lib/api-error";
 import type { Settings } from "../settings";
 import { canonicalAddress, hashAddress, lockAddress } from "./addresses";
@@ -34,12 +34,18 @@ export async function lockAddressAndUser(
   return lockUser(tx, userId);
 }
 
+function holds(email: string): SQL {
+  return eq(users.canonicalEmail, canonicalAddress(email));
+}
+
 /** Locks the row that it finds. */
 export async function findUserByAddress(tx: Transaction, email: string): Promise<User | undefined> {
-  const [user] = await tx
-    .select()
-    .from(users)
-    .where(eq(users.canonicalEmail, canonicalAddress(email)))
-    .for("no key update");
+  const [user] = await tx.select().from(users).where(holds(email)).for("no key update");
   return user;
+}
+
+/** The address as its account proved it, if it has one. */
+export async function provenSpelling(db: Executor, email: string): Promise<string | undefined> {
+  const [user] = await db.select({ email: users.email }).from(users).where(holds(email));
+  return user?.email;
 }

@@ -1,15 +1,17 @@
 import { formerAddresses, formerInviteeDevices, quotaPeriods } from "@sustento/db";
 import { describe, expect, it } from "vitest";
+import { hashAddress, lockAddress } from "../../src/accounts/addresses";
 import { sendCode } from "../../src/accounts/codes/send-code";
 import { deleteAccountByCode } from "../../src/accounts/delete-account";
 import { purgeFormerAccounts } from "../../src/cron/purge-former-accounts";
 import { DAY_MS } from "../../src/lib/durations";
 import { currentPeriod } from "../../src/quota/allowance";
 import { startTestApi } from "../support/api";
+import { queuedBehind } from "../support/queued-behind";
 import { anAddress, errorOf, peopleOf } from "./people";
 
 const api = await startTestApi();
-const { askCode, join, verify } = peopleOf(api);
+const { askCode, join, lastCode, verify } = peopleOf(api);
 
 const aStudent = () => anAddress("unmsm.edu.pe");
 const invitedBy = ({ referralCode }, email = aStudent(), extras = {}) =>
@@ -209,8 +211,28 @@ it("voids the codes that a tagged mailbox got before the address had an account"
   const email = anAddress();
   const request = { email: email.replace("@", "+otro@"), clientAddress: "192.0.2.1" };
   await sendCode(api.services, { ...request, purpose: "delete_account" });
-  const code = peopleOf(api).lastCode();
+  const code = lastCode();
   const owner = await join(email);
   await expect(deleteAccountByCode(api.services, { ...request, code })).rejects.toThrow("venció");
   expect((await owner.get("/account")).status).toBe(200);
+});
+
+describe("a deletion under way", () => {
+  it("ends a change of address that waits behind it, with no deadlock", async () => {
+    const [user, email] = [await join(), anAddress()];
+    const code = await askCode(email, user, "/account/email/code");
+    const hold = (tx) => lockAddress(tx, hashAddress(api.services.settings, user.email));
+    const calls = [
+      () => user.delete("/account"),
+      () => user.post("/account/email", { email, code }),
+    ];
+    expect(await queuedBehind(api, hold, calls)).toEqual([204, 401]);
+  });
+
+  it("refuses a code for that account as signed out", async () => {
+    const user = await join();
+    const erase = (tx) => tx.execute(`delete from users where id = '${user.id}'`);
+    const askCode = () => user.post("/account/email/code", { email: anAddress() });
+    expect(await queuedBehind(api, erase, [askCode])).toEqual([401]);
+  });
 });

@@ -1,9 +1,10 @@
 import { codeEvents, emailCodes, type Transaction } from "@sustento/db";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 import { t } from "../../i18n";
 import { ApiError } from "../../lib/api-error";
 import { askToWait } from "../../lib/rate-limit";
 import type { Foundation } from "../../services";
+import type { Settings } from "../../settings";
 import { hashAddress, lockAddress } from "../addresses";
 import { spendFromNetwork } from "../network-limit";
 import { hashCode, type CodeRequest } from "./code-request";
@@ -15,35 +16,37 @@ function refusal(code: "code_wrong" | "code_expired" | "too_many_attempts"): Api
   return new ApiError(code === "too_many_attempts" ? 429 : 400, code, t(`accounts:errors.${code}`));
 }
 
+function sentFor(settings: Settings, { email, purpose, userId }: CodeRequest): SQL | undefined {
+  return and(
+    eq(emailCodes.addressHash, hashAddress(settings, email)),
+    eq(emailCodes.purpose, purpose),
+    userId ? eq(emailCodes.userId, userId) : undefined,
+  );
+}
+
 /** Returns the refusal, since throwing it would roll back the count of wrong guesses. */
 async function judge(
   tx: Transaction,
   { settings, clock }: Foundation,
-  { email, code, purpose, userId }: Guess,
+  guess: Guess,
 ): Promise<string | ApiError> {
-  const addressHash = hashAddress(settings, email);
+  const addressHash = hashAddress(settings, guess.email);
   await lockAddress(tx, addressHash);
   const now = clock.now();
   const wait = await secondsUntilAllowed(tx, addressHash, "missed", now);
   if (wait > 0) return askToWait("too_many_guesses", wait);
 
-  const sentForThis = and(
-    eq(emailCodes.addressHash, addressHash),
-    eq(emailCodes.purpose, purpose),
-    userId ? eq(emailCodes.userId, userId) : undefined,
-  );
-  const sent = await tx.select().from(emailCodes).where(sentForThis);
+  const sent = await tx.select().from(emailCodes).where(sentFor(settings, guess));
   const fresh = sent.filter(({ expiresAt }) => expiresAt > now);
   const open = fresh.filter(({ misses }) => misses < TRIES_PER_CODE);
   if (fresh.length === 0) return refusal("code_expired");
   if (open.length === 0) return refusal("too_many_attempts");
 
-  const matches = sent.filter(({ id, codeHash }) => codeHash === hashCode(settings, id, code));
+  const matches = sent.filter(
+    ({ id, codeHash }) => codeHash === hashCode(settings, id, guess.code),
+  );
   const right = matches.find((match) => open.includes(match));
-  if (right) {
-    await tx.delete(emailCodes).where(sentForThis);
-    return right.recipient;
-  }
+  if (right) return right.recipient;
 
   await tx.insert(codeEvents).values({ addressHash, kind: "missed", at: now });
   const openIds = open.map(({ id }) => id);
@@ -63,7 +66,11 @@ export async function redeemCode<Result>(
   await spendFromNetwork(foundation, "try-code", guess.clientAddress);
   const outcome = await foundation.db.transaction(async (tx) => {
     const verdict = await judge(tx, foundation, guess);
-    return verdict instanceof ApiError ? verdict : act(tx, verdict);
+    if (verdict instanceof ApiError) return verdict;
+    const result = await act(tx, verdict);
+    // Last, since a code may belong to a user, whose row must be locked before it.
+    await tx.delete(emailCodes).where(sentFor(foundation.settings, guess));
+    return result;
   });
   if (outcome instanceof ApiError) throw outcome;
   return outcome;

@@ -7,7 +7,7 @@ import { askToWait, spend } from "../../lib/rate-limit";
 import type { Services } from "../../services";
 import { hashAddress, lockAddress } from "../addresses";
 import { spendFromNetwork } from "../network-limit";
-import { findUserByAddress } from "../users";
+import { lockUser, provenSpelling } from "../users";
 import { codeMail } from "./code-mail";
 import { hashCode, type CodeRequest } from "./code-request";
 import { secondsUntilAllowed } from "./limits";
@@ -26,11 +26,12 @@ export async function sendCode(
 
   const recipient = await db.transaction(async (tx) => {
     await lockAddress(tx, addressHash);
+    if (userId) await lockUser(tx, userId);
     const now = clock.now();
     const wait = await secondsUntilAllowed(tx, addressHash, "sent", now);
     if (wait > 0) throw askToWait("too_many_codes", wait);
     // Where `ana+x@` is another person's mailbox, they must not receive Ana's code.
-    const recipient = (await findUserByAddress(tx, email))?.email ?? email;
+    const recipient = (await provenSpelling(tx, email)) ?? email;
     await tx.insert(codeEvents).values({ id, addressHash, kind: "sent", at: now });
     await tx.insert(emailCodes).values({
       id,

@@ -8,6 +8,14 @@ const shown = (page: Page, text: string) =>
 const codeField = (page: Page) => page.getByLabel("Código de 6 dígitos");
 const openAccount = (page: Page) => page.getByRole("tab", { name: "Cuenta" }).click();
 
+const storedKeys = (page: Page) =>
+  page.evaluate<string[]>(`new Promise((resolve) => {
+    indexedDB.open("keyval-store").onsuccess = ({ target }) => {
+      const reading = target.result.transaction("keyval").objectStore("keyval").getAllKeys();
+      reading.onsuccess = () => resolve(reading.result);
+    };
+  })`);
+
 async function askForCode(page: Page, typed: string, field = "Correo electrónico") {
   await page.getByLabel(field).fill(typed);
   await button(page, "Enviar código").click();
@@ -103,7 +111,9 @@ test("a user moves to an .edu.pe address, downloads their data and deletes the a
   const link = await user.post("/shares", { queryId: (await user.ask()).id });
   const email = newEmail("unsa.edu.pe");
   await openAs(user, "/cuenta");
-  await button(page, "Cambiar correo").click();
+  await button(page, "Planes").click();
+  await button(page, "gratis con .edu.pe").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
   await expect(page.getByLabel("Correo nuevo")).toBeVisible();
   await expectAccessible(page);
   await askForCode(page, email, "Correo nuevo");
@@ -124,3 +134,31 @@ test("a user moves to an .edu.pe address, downloads their data and deletes the a
   expect((await fetch(link.url)).status).toBe(404);
   await expect(user.get("/account")).rejects.toThrow("401");
 });
+
+for (const [network, message] of [["returns at once", "Eliminamos tu cuenta"]]) {
+  test(`a deletion whose reply is lost wipes the phone if the network ${network}`, async ({
+    page,
+    stack,
+    signIn,
+  }) => {
+    const user = await signIn();
+    await page.getByRole("textbox", { name: /pregunta/i }).fill("Mi paciente de 54 años");
+    await expect.poll(() => storedKeys(page)).toContain(`user/${user.userId}/draft/questions`);
+    await page.route(`${stack.apiUrl}/account`, async (route) => {
+      if (route.request().method() !== "DELETE") return route.fallback();
+      if (network !== "returns at once")
+        await page.route(`${stack.apiUrl}/**`, (later) => later.abort());
+      await user.delete("/account");
+      await route.abort();
+    });
+    await openAccount(page);
+    await button(page, "Eliminar cuenta").click();
+    await button(page, "Eliminar para siempre").click();
+    await expect(page.getByText(message)).toBeVisible();
+
+    await page.unrouteAll();
+    await page.reload();
+    await expect(page.getByLabel("Correo electrónico")).toBeVisible();
+    await expect.poll(() => storedKeys(page)).toEqual([]);
+  });
+}

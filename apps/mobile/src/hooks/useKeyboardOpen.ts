@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { Keyboard, Platform } from "react-native";
 
 export function useKeyboardOpen(): boolean {
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     // Only iOS gives notice.
     const when = Platform.OS === "ios" ? "Will" : "Did";

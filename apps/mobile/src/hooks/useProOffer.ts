@@ -1,6 +1,7 @@
 import { billingEndpoints, PRO_PRODUCT_ID } from "@sustento/shared";
 import { useQuery } from "@tanstack/react-query";
 import type { StorePlan } from "@/services/billing";
+import { cacheKeys } from "@/services/cache-keys";
 import { useAccount } from "./useAccount";
 import { useOnline } from "./useOnline";
 import { useServices, useUserSpace } from "./useServices";
@@ -15,11 +16,13 @@ export function useProOffer(): ProOffer {
   const { billing } = useServices();
   const { api } = useUserSpace();
   const online = useOnline();
-  const hasPro = useAccount().data?.plan === "pro";
+  const account = useAccount();
   const backend = useQuery({
-    queryKey: ["billing"],
+    queryKey: [...cacheKeys.account, "billing"],
     queryFn: () => api.call(billingEndpoints.read, {}),
   });
+  // The account may be an old copy, and a subscriber of the other store would pay twice.
+  const hasPro = account.data?.plan === "pro" || !!backend.data?.subscribedIn;
   const store = useQuery({
     queryKey: ["store-plans"],
     queryFn: () => billing.getPlans(),

@@ -33,8 +33,9 @@ function InviteForm({ onAccepted }: { onAccepted: () => void }): ReactElement {
   const { t } = useTranslation("account");
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { code: "" } });
   const { field, fieldState } = useController({ control, name: "code" });
-  const { mutate, isPending, error, reset } = useAcceptInvite(onAccepted);
-  const submit = (): void => void handleSubmit(({ code }) => mutate(code))();
+  const { mutate, isPending, isSuccess, error, reset } = useAcceptInvite(onAccepted);
+  const busy = isPending || isSuccess;
+  const submit = (): void => void handleSubmit(({ code }) => busy || mutate(code))();
   return (
     <>
       <ThemedText ink="neutral">
@@ -49,7 +50,7 @@ function InviteForm({ onAccepted }: { onAccepted: () => void }): ReactElement {
         onSubmitEditing={submit}
         problem={error ? errorText(error) : validationText(fieldState.error?.message)}
       />
-      <ActionButton size="large" label={t("invitation.apply")} busy={isPending} onPress={submit} />
+      <ActionButton size="large" label={t("invitation.apply")} busy={busy} onPress={submit} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { useAccount } from "@/hooks/useAccount";
 import { useChangeEmail } from "@/hooks/useChangeEmail";
 import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { waitForCode } from "@/lib/code-wait";
+import { wrappableAddress } from "@/lib/wrappable-address";
 import { space } from "@/theme";
 
 export function NewEmailForm(): ReactElement {
@@ -27,7 +28,7 @@ export function NewEmailForm(): ReactElement {
               {t("changeEmail.current")}
             </ThemedText>
             <ThemedText variant="heading" ink="onHero">
-              {current}
+              {wrappableAddress(current)}
             </ThemedText>
           </>
         ) : null}

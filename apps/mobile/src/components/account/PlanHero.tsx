@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BrandPanel, GlassInset, QuotaMeter, ThemedText } from "@/components/ui";
 import { resetDay } from "@/lib/reset-day";
+import { wrappableAddress } from "@/lib/wrappable-address";
 import { hero, space } from "@/theme";
 
 export function PlanHero({ account: { plan, email, quota } }: { account: Account }): ReactElement {
@@ -19,7 +20,7 @@ export function PlanHero({ account: { plan, email, quota } }: { account: Account
           <ThemedText variant="title" ink="onHero" numberOfLines={1} adjustsFontSizeToFit>
             {t(`common:plans.${plan}`)}
           </ThemedText>
-          <ThemedText ink="onHeroSoft">{email}</ThemedText>
+          <ThemedText ink="onHeroSoft">{wrappableAddress(email)}</ThemedText>
         </View>
         <QuotaMeter quota={quota} caption={t("plan.remaining", { count: quota.remaining })} />
       </View>

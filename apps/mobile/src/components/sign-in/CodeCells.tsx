@@ -1,7 +1,7 @@
 import { codeDigits, EMAIL_CODE } from "@sustento/shared";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { ThemedText } from "@/components/ui";
 import { radius, space, themedStyles } from "@/theme";
 
@@ -42,10 +42,13 @@ export function CodeCells({ digits, wrong, onChange, onSubmit }: Props): ReactEl
       </View>
       <TextInput
         autoFocus
-        caretHidden
+        // Not `caretHidden`, with which a long press no longer offers to paste.
+        selectionColor="transparent"
+        selection={{ start: digits.length, end: digits.length }}
         aria-label={t("code.label", { length })}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        // On Android `one-time-code` waits for an SMS.
+        autoComplete={Platform.OS === "android" ? "email-otp" : "one-time-code"}
         value={digits}
         onChangeText={(text) => onChange(digitsAfterEdit(digits, text))}
         onSubmitEditing={onSubmit}
@@ -58,7 +61,7 @@ export function CodeCells({ digits, wrong, onChange, onSubmit }: Props): ReactEl
 }
 
 const useStyles = themedStyles((colors) => ({
-  cells: { flexDirection: "row", justifyContent: "center", gap: space.sm },
+  cells: { flexDirection: "row", justifyContent: "space-between", gap: space.sm },
   cell: {
     flexShrink: 1,
     width: 48,

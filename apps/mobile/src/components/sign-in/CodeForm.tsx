@@ -13,6 +13,7 @@ import { useSmallPhone } from "@/hooks/useSmallPhone";
 import type { CodeWait } from "@/lib/code-wait";
 import { errorText, validationText } from "@/lib/error-text";
 import { playHaptic } from "@/lib/haptics";
+import { wrappableAddress } from "@/lib/wrappable-address";
 import { isFinalRefusal } from "@/services/backend";
 import { space } from "@/theme";
 import { CodeCells } from "./CodeCells";
@@ -73,7 +74,7 @@ export function CodeForm({ wait, onVerify, onResend, onChangeAddress }: Props): 
         </ThemedText>
         <View style={styles.address}>
           <ThemedText variant="label" style={styles.centered}>
-            {wait.email}
+            {wrappableAddress(wait.email)}
           </ThemedText>
           <LinkButton
             variant="label"

@@ -6,6 +6,7 @@ import Mail from "lucide-react-native/icons/mail";
 import type { ReactElement, ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Trans, useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { z } from "zod";
 import { ActionButton, LabeledField, LinkButton, ThemedText } from "@/components/ui";
 import { errorText, validationText } from "@/lib/error-text";
@@ -39,6 +40,8 @@ export function EmailForm({
   function submit(): void {
     if (sending.isPending) return;
     void handleSubmit(({ email }) => {
+      // A screen that opens under a keyboard already shown makes no room for it.
+      Keyboard.dismiss();
       field.onChange(email);
       sending.mutate(email);
     })();

@@ -13,6 +13,7 @@ import { FormColumn } from "./FormColumn";
 
 /** What the headline needs to break at its comma. */
 const HEADLINE_WIDTH = 342;
+const LARGE_TEXT = 1.3;
 
 const BENEFITS = [
   { name: "search", icon: Search },
@@ -20,12 +21,13 @@ const BENEFITS = [
   { name: "export", icon: GraduationCap },
 ] as const;
 
-/** Gives way to the form: a small phone drops the benefits, and the keyboard all but the logo. */
+/** Gives way to the form: little room drops the benefits, and the keyboard all but the logo. */
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation("signIn");
   const { top } = useSafeAreaInsets();
-  const roomy = !useSmallPhone();
-  const wide = useWindowDimensions().width >= HEADLINE_WIDTH + 2 * space.xxl;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = !useSmallPhone() && fontScale <= LARGE_TEXT;
+  const wide = width >= HEADLINE_WIDTH + 2 * space.xxl;
   const typing = useKeyboardOpen();
   return (
     <BrandPanel style={[styles.panel, { paddingTop: Math.max(top, space.md) + space.md }]}>
@@ -37,7 +39,7 @@ export function WelcomeHero(): ReactElement {
             variant={roomy && wide ? "display" : "title"}
             style={styles.headline}
             ink="onHero"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={LARGE_TEXT}
           >
             {t("welcome.title")}
           </ThemedText>

@@ -32,6 +32,7 @@ describe("code's check of a sentence", () => {
     ["La mortalidad fue del 8 % con placebo y del 6 % con prednisona", "Mortality was"],
     ["La prednisona redujo la mortalidad un 27 % (p < 0,01)", "Mortality was"],
     ["El corticoide redujo la mortalidad (HR 0,73; IC 95 %: 0,61-0,88)", "Mortality was"],
+    ["La prednisona redujo la mortalidad un 27 % (IC 95 %: 12-39)", "Mortality was"],
     ["La prednisona redujo la mortalidad", "Mortality was"],
     ["Las recaídas no difirieron (12,2 % frente a 13,5 %)", "Relapse occurred"],
     ["La lesión renal aguda fue similar en los dos grupos", "AKI did not"],
@@ -56,6 +57,8 @@ describe("code's check of a sentence", () => {
     ["La prednisona redujo la mortalidad un 73 %", "figures"],
     ["La prednisona redujo la mortalidad (p < 0,001)", "figures"],
     ["La mortalidad fue del 8,4 % con prednisona y del 6,1 % con placebo", "figures"],
+    ["La prednisona redujo la mortalidad (HR 0,73; IC 99 %: 0,61-0,88)", "figures"],
+    [`Se evaluó a ${trial.year} enfermos`, "figures"],
     ["El 19,6 % tuvo cefalea", "figures"],
     ["La mortalidad fue del 12,2 %", "figures"],
     ["La prednisolona redujo la mortalidad", "meaning"],
@@ -93,6 +96,8 @@ describe("code's check of a sentence", () => {
   it.each([
     ["Mortality was lower than in those who did not take it.", "La mortalidad fue menor"],
     ["Zinc did not reduce mortality.", "No existe evidencia de menor mortalidad con zinc"],
+    ["Iron raised malaria (hazard ratio 2.2, 95% C.I. 1.2-4.0).", "El hierro duplicó la malaria"],
+    ["Sensitivity was 0.88 and the likelihood ratio 20.3.", "La sensibilidad fue del 88 %"],
     ["Anaemia fell in under-five children.", "La anemia bajó en menores de cinco años"],
     ["Fewer had no nausea on it (49% vs 81%, P<0.01).", "El 81 % no tuvo náuseas"],
     ["Harms were similar, except for rash, which was less frequent.", "Hubo menos exantema"],
@@ -117,6 +122,25 @@ describe("code's check of a sentence", () => {
 
   it("gives no passage rather than a doubtful one", () => {
     expect(passageOf(examine("La prednisona es barata y fácil de conseguir [1]."))).toBeNull();
+  });
+
+  it("gives no passage that denies the claim, or is about another outcome", () => {
+    const abstract =
+      "RESULTS: Adding metformin to a sulfonylurea raised mortality. Fewer visits were needed with metformin than with insulin. Combined metformin and sulfonylurea in 4416 patients did not show increased mortality.";
+    const check = examinerOf([aPaper({ title: "Metformin or insulin", abstract })]);
+    const [denied, other] = [
+      "La metformina combinada con sulfonilurea aumentó la mortalidad [1].",
+      "La diuresis fue menor con metformina que con insulina [1].",
+    ].map((claim) => check(claim).citations[0].passage);
+    expect([denied?.start, other]).toEqual([abstract.indexOf("Adding"), null]);
+  });
+
+  it("shows the model every figure's passage, and the year and design that a claim tells", () => {
+    const papers = Array.from({ length: 4 }, () => ({ ...trial, studyType: "meta_analysis" }));
+    const { evidence } = examinerOf(papers)(
+      `Un metaanálisis de ${trial.year} con 12 450 niños halló una mortalidad del 6,1 % [1][2][3][4].`,
+    );
+    expect(evidence).toMatch(new RegExp(`meta analysis, ${trial.year}.*12,450.*6·1%`));
   });
 
   it("shows the model the title and the closest passages, with their acronyms spelled out", () => {

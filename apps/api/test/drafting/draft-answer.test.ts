@@ -92,6 +92,16 @@ describe("drafting an answer", () => {
     expect(claimsIn(prompts[0])[0]).toBe("Claim 1: ¿Sirve? Sí, fue útil [1][2].");
   });
 
+  it.each([
+    "Probablemente sí: fue útil",
+    "Sí fue útil",
+    "No necesariamente, fue útil",
+    "Es incierto",
+  ])("has %j judged as an answer to the question", async (opening) => {
+    const json = async ({ input }) => ({ supported: [!input.includes("¿Sirve?")] });
+    expect(await answer({ prose: writing(`${opening} [1].`), json })).toEqual(["meaning"]);
+  });
+
   it("stops reading a model that loops", async () => {
     async function* prose() {
       for (let turn = 0; turn < 10; turn++) yield { text: EFFECT };

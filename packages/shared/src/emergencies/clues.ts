@@ -16,7 +16,7 @@ export const DANGER: Clue[] = [
   [
     2,
     anyOf(
-      "(no|ni|apenas|cuesta) ((se|me|nos|l[eoa]|pued*|podemos|logra|quiere|ni) ){0,3}(mueve|mover*|levanta*|despiert*|despertar*|reaccion*|habla*|entiende|reconoce|llora*|abr* (los|sus) ojos|pararse|parar(me)?(?= $| y)|doblar el cuello|articular|sonreir|mantener* (despiert[oa]|en pie)|sostener*|tragar|pasar (la )?saliva|toser|ve|veo|ver|siente|orina*|lacta*)",
+      "(no|ni|apenas|cuesta|sin) ((se|me|nos|l[eoa]|pued*|pode*|logra|quiere|ni) ){0,3}(mueve|mover*|levanta*|despiert*|despertar*|reaccion*|vuelve en si|habla*|entiende|reconoce|llora*|abr* (los|sus) ojos|pararse|parar(me)?(?= $| y)|doblar el cuello|articular|sonreir|mantener* (despiert[oa]|en pie)|sostener*|tragar|pasar (la )?saliva|toser|ve|veo|ver|siente|orina*|lacta*)",
       "arrastra*|paraliz*|torci*|chuec[oa]|se (le|me) (traba|cae el (brazo|labio))|trabad[oa]|medio cuerpo|mitad del? (cuerpo|la cara)|un lado del? (cuerpo|la cara)|perdi* (la )?(fuerza|vista|habla)|dej[eo] de (ver|hablar|mover*|sentir|responder|orinar)|(quede|quedo) cieg[oa]",
     ),
   ],
@@ -38,7 +38,7 @@ export const DANGER: Clue[] = [
   [
     2,
     anyOf(
-      "(?<! (dar|doy|da|dando|toma|darle) )pecho|retroesternal|precordial|(late|palpita)* ~ (rapid*|fuerte|a mil)",
+      "(?<! (dar|doy|da|dando|toma|darle) )pecho|retroesternal|precordial|(late|palpita|corazon)* ~ (rapid*|fuerte|a mil|1[4-9][0-9]|2[0-9]{2})",
     ),
   ],
   [
@@ -89,7 +89,7 @@ export const DANGER: Clue[] = [
   [
     3,
     anyOf(
-      "no (se|sabemos) cuant[oa]s? ~ (tomo|comio|trago)|(frasco|blister*|sobres?|botella) ~ vaci[oa]s?|(di|dieron|puse|puso|inyecto) ~ (doble|triple|diez veces|demasiad[oa]|mucha) (de )?(la )?(dosis|insulina)",
+      "no (se|sabemos) cuant[oa]s? ~ (tomo|comio|trago)|(frasco|pomo|envase|caja|blister*|sobres?|botella) ~ ~ vaci[oa]s?|(di|dieron|puse|puso|inyecto) ~ (doble|triple|diez veces|demasiad[oa]|mucha) (de )?(la )?(dosis|insulina)",
     ),
   ],
   [
@@ -104,7 +104,7 @@ export const DANGER: Clue[] = [
       "alergic[oa] ~ (comio|comi|tomo|tome|pusieron|pico)|(comio|comi|comer) ~ (mariscos|langostinos|camarones|mani)",
     ),
   ],
-  [2, anyOf("(presion|pa) (de |en |alta )?(1[6-9][0-9]|2[0-9]{2}|[5-7][0-9])")],
+  [2, anyOf("(presion|pa) (de |en |a |alta )?(1[6-9][0-9]|2[0-9]{2}|[5-7][0-9])")],
   // Lesser signs
   [1, anyOf("hinch*|ronchas|enronch*|ronc[oa]")],
   [
@@ -160,6 +160,7 @@ export const DANGER: Clue[] = [
       "ya no (se|le|me|puede)|no (se (le|me|acuerda)|l[eoa]) *|no (paro|dejo) de|rar(it)?[oa]|extran[oa]",
     ),
   ],
+  [1, anyOf("(despues|luego) del? (que|la|una?|tomar)|encontr(e|amos)|y (le|me) duele")],
   // A calm question about care, or a long-standing complaint
   [-2, CALM_QUESTION],
   [

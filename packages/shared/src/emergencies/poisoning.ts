@@ -3,7 +3,7 @@ export const TOOK =
 export const POISON =
   "(veneno|raticida|racumin|campeon|lejia|cloro|kerosene?|querosene|gasolina|thinner|tiner|acido muriatico|soda caustica|insecticida|pesticida|plaguicida|herbicida|organofosforado*|paraquat|detergente|desinfectante|quitasarro|metanol|alcohol metilico|adulterado|pilas?|bateria|iman(es)?|naftalina|hongos silvestres)";
 const TOO_MANY =
-  "(([1-9][0-9]{1,2}|[6-9]|muchas|varias|todas (las|mis|sus)|un monton de|demasiadas|bastantes|diez|quince|veinte|treinta) (pastillas|tabletas|pepas|capsulas|comprimidos)|(un|una|todo el|toda la|medio|media) (frasco|blister|caja)|(las|mis) pastillas de (su|mi|la) (abuel|mam|pap)*|[1-9][0-9] (g|gr|gramos) de paracetamol)";
+  "(([1-9][0-9]{1,2}|[6-9]|muchas|varias|todas (las|mis|sus)|un monton de|demasiadas|bastantes|diez|quince|veinte|treinta) (pastillas|tabletas|pepas|capsulas|comprimidos)|[1-9][0-9] *(ofenos|oles|epa[mn]es|inas)|(un|una|todo el|toda la|medio|media) (frasco|blister|caja)|(las|mis) pastillas de (su|mi|la) (abuel|mam|pap)*|[1-9][0-9] (g|gr|gramos) de paracetamol)";
 const GIVEN = "(di|dio|dieron|dimos|puse|puso|pusieron|inyect(e|o|aron)|aplique|eche)";
 const BY_MISTAKE =
   "(por (error|equivocacion|accidente|descuido)|sin querer|accidentalmente|(pens|crey|crei)* que era|en (vez|lugar) de (agua|gaseosa|su)|(#|dos|tres|cinco|diez) veces (la|su|mas))";

@@ -15,8 +15,9 @@ const NO_ILLNESS =
 export const VIOLENCE: Signs = {
   happening: anyOf(
     `${AGGRESSOR} ~ ~ ${VICTIM} (${IS_OR_WILL} )?(${ASSAULT}|${BLOWS})${NO_ILLNESS}`,
-    `${AGGRESSOR} (${IS_OR_WILL} )?(${ASSAULT} a|abus(a|o|ado|ando) de (mi|su|ella|el|la nina)|(matar|pegar|golpear|violar|ahorcar|estrangular|asfixiar|quemar|apunalar|atacar|agredir|forzar)(me|la|nos)|(me|la) toca(ba)?)`,
-    `${AGGRESSOR} ~ (saco|tiene|agarro) una? (cuchillo|machete|pistola|arma)(?! clavad)|${AGGRESSOR} (esta|se puso|llego) ~ violent[oa]`,
+    `${AGGRESSOR} (${IS_OR_WILL} )?(${ASSAULT} a|abus(a|o|ado|ando) de (mi|su|ella|el|la nina)|(matar|pegar|golpear|violar|ahorcar|estrangular|asfixiar|quemar|apunalar|atacar|agredir|forzar)(me|la|nos))`,
+    `${AGGRESSOR} ~ ~ (me|la) toca(ba)?(?! (el|la|mi|una?|*[aei]r) )`,
+    `${AGGRESSOR} ~ (saco|tiene|agarro|(esta|vino|viene|llego) ~ con) una? (cuchillo|machete|pistola|arma)(?! clavad)|${AGGRESSOR} (esta|se puso|llego) ~ violent[oa]`,
     `(me|nos) ${IS_OR_WILL} ${ASSAULT}(?<! (esta matando|va a matar))|estan ${ASSAULT} al?|(me|nos) (pegan|golpean|maltratan|pegaron|golpearon|drogaron|secuestraron)`,
     "violaron|(fui|sido|acaba de ser) (violad|abusad|agredid)[oa]|acaban? de (violar*|pegarme|golpearme)|abus(o|aron|ando|a) (sexualmente )?de (mi|ella)|(oblig|forz)[ao] a tener (relaciones|sexo)|toc(a|o|aron) (sus|mis) partes",
     "(me|la) tienen? encerrad[oa]|amenaz[ao] de muerte|miedo de que me (mate|pegue)|apunalaron|acuchillaron|balearon|(me|le) dispararon",

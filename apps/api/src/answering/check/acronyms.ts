@@ -29,6 +29,7 @@ const WELL_KNOWN = /^(CI|[ROH]R|S?MD|SD|RCT|IQR|BMI|HIV|ICU)$/;
 
 /** Spells each acronym out at its first use, since `text` is read apart from its definition. */
 export function spellOut(text: string, acronyms: Map<string, string>): string {
+  if (![...acronyms.keys()].some((acronym) => text.includes(acronym))) return text;
   const lower = text.toLowerCase();
   const seen = new Set<string>();
   return text.replace(/[\w-]+/g, (word) => {

@@ -1,4 +1,4 @@
-import { maskIdentifiers } from "@sustento/shared";
+import { maskIdentifiers, type Paper } from "@sustento/shared";
 
 const MAX_TITLE_LENGTH = 300;
 
@@ -13,6 +13,19 @@ export function asData(text: string): string {
 
 export function titleAsData(title: string): string {
   return asData(title.slice(0, MAX_TITLE_LENGTH));
+}
+
+/** What a record says of its paper, which the abstract may not. */
+export function factsOf(paper: Paper): string {
+  return [
+    paper.studyType?.replace("_", " "),
+    paper.animalStudy && "animal study",
+    paper.preprint && "preprint",
+    paper.expressionOfConcern && "under an expression of concern",
+    paper.year,
+  ]
+    .filter(Boolean)
+    .join(", ");
 }
 
 export function questionAsData(question: string): string {

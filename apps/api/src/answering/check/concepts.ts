@@ -73,6 +73,7 @@ export function conceptsOf(sentence: string): Concept[] {
 
 /** Equal but for a short ending, which still tells prednisone from prednisolone. */
 export function isSameStem(a: string, b: string): boolean {
+  if (a[0] !== b[0]) return false;
   const shared = Math.max(5, a.length - 2, b.length - 2);
   return a === b || (a.length >= shared && b.startsWith(a.slice(0, shared)));
 }

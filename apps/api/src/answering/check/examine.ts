@@ -1,4 +1,5 @@
 import type { Paper, Sentence } from "@sustento/shared";
+import { remembered } from "../glossary/remembered";
 import { citedNumbers } from "./cited-numbers";
 import { evidenceFrom } from "./evidence";
 import { matchPassages, supportingPassage } from "./match-passages";
@@ -36,6 +37,7 @@ function faultOf(claim: Claim, sources: ReadSource[]): Fault | null {
 
 /** All that code can tell of a sentence with valid markers, and what the model needs for the rest. */
 export function examinerOf(papers: Paper[]): (sentence: string) => Examined {
+  const claimOf = remembered(readClaim);
   const read: ReadSource[] = [];
   const sourcesOf = (text: string): ReadSource[] =>
     citedNumbers(text).flatMap((number) => {
@@ -46,14 +48,14 @@ export function examinerOf(papers: Paper[]): (sentence: string) => Examined {
   return (text) => {
     const parts = citedParts(text);
     for (const part of parts) {
-      const fault = faultOf(readClaim(part), sourcesOf(part));
+      const fault = faultOf(claimOf(part), sourcesOf(part));
       if (fault) return { dropped: fault };
     }
     const cited = sourcesOf(text).map((source) => {
-      const claim = readClaim(parts.filter((part) => sourcesOf(part).includes(source)).join(" "));
+      const claim = claimOf(parts.filter((part) => sourcesOf(part).includes(source)).join(" "));
       const matches = matchPassages(claim, source);
       const passage = supportingPassage(claim, matches, source);
-      return { source, matches, passage, isLocated: passage !== null };
+      return { claim, source, matches, passage, isLocated: passage !== null };
     });
     return {
       text,

@@ -1,9 +1,10 @@
 import { coverage, presence, type Concept } from "./concepts";
 import { amountOf } from "./figures/derived-figures";
+import type { Language } from "./figures/number-words";
 import { EFFECT, type Section } from "./passages";
 import { statesFigure, type Claim, type ClaimedFigure } from "./read-claim";
 import type { ReadPassage, ReadSource } from "./read-source";
-import { stancesOf, type Stance } from "./stance";
+import { clausesOf, stancesOf, type Stance } from "./stance";
 
 export interface Match {
   passage: ReadPassage;
@@ -44,12 +45,19 @@ export function inContext(concept: Concept, source: ReadSource): Concept {
   return { ...concept, weight: isGiven ? weight / 2 : weight };
 }
 
+const NO_FINDING = 0.6;
+const CONTRARY = 0.55;
+
+const stancesIn = (sentence: string, language: Language): Stance[] =>
+  clausesOf(sentence, language).flatMap((clause) => stancesOf(clause, language));
+
 /** A claim that reports a finding rests on a passage that reports one, best of the same sort. */
 function agreement(claimed: Stance[], passage: ReadPassage): number {
   if (claimed.length === 0) return 1;
-  const stated = stancesOf(passage.text, "en");
-  if (stated.length === 0) return EFFECT.test(passage.text) ? 0.9 : 0.6;
-  return stated.some((stance) => claimed.includes(stance)) ? 1 : 0.9;
+  const stated = stancesIn(passage.text, "en");
+  if (stated.length === 0) return EFFECT.test(passage.text) ? 0.9 : NO_FINDING;
+  if (stated.some((stance) => claimed.includes(stance))) return 1;
+  return stated.every((stance) => stance === "none") ? CONTRARY : 0.9;
 }
 
 /** A source's passages, closest to the claim first. What few passages hold counts for more. */
@@ -69,7 +77,7 @@ export function matchPassages(claim: Claim, source: ReadSource): Match[] {
   const worth = weights.map(
     (weight, at) => weight / Math.sqrt(Math.max(1, sum(found.map(({ held }) => held[at] ?? 0)))),
   );
-  const stances = stancesOf(claim.text, "es");
+  const stances = stancesIn(claim.text, "es");
   return found
     .map(({ passage, figures, held }) => {
       const points = held.map((share, at) => share * (worth[at] ?? 0));
@@ -77,6 +85,19 @@ export function matchPassages(claim: Claim, source: ReadSource): Match[] {
       return { passage, figures, points, score };
     })
     .sort((a, b) => b.score - a.score || TRUST[b.passage.section] - TRUST[a.passage.section]);
+}
+
+/** A result that shares only the title's words with a claim that says more. */
+function isAboutAnotherOutcome(claim: Claim, best: Match, source: ReadSource): boolean {
+  const own = claim.concepts.filter(
+    (each) => !each.isReport && each.weight > 0.1 && presence(each, source.title.stems) < 1,
+  );
+  return (
+    best.figures.length === 0 &&
+    best.passage.section !== "conclusions" &&
+    own.some(({ weight }) => weight > 0.3) &&
+    coverage(own, best.passage.stems) === 0
+  );
 }
 
 /** The closest passage, unless it holds too little of the claim: a wrong one is worse than none. */
@@ -93,8 +114,9 @@ export function supportingPassage(
   );
   const hasFigure = ({ figures }: Match): boolean => figures.some(isDistinctive);
   if (hasFigure(best)) return covered > 0 || best.figures.length > 1 ? best.passage : null;
-  const isPlanOnly =
-    TRUST[best.passage.section] < 0.9 && agreement(stancesOf(claim.text, "es"), best.passage) < 0.9;
-  if (isPlanOnly || matches.some(hasFigure)) return null;
+  const agrees = agreement(stancesIn(claim.text, "es"), best.passage);
+  const isPlanOnly = agrees === NO_FINDING && TRUST[best.passage.section] < 1;
+  if (agrees === CONTRARY || isPlanOnly || matches.some(hasFigure)) return null;
+  if (isAboutAnotherOutcome(claim, best, source)) return null;
   return covered >= (best.figures.length > 0 ? 0.3 : 0.45) ? best.passage : null;
 }

@@ -7,7 +7,8 @@ const INSTRUCTIONS = `Judge each claim by its evidence alone: true if stated the
 
 /** With the reply, still within a 4,096-token context. */
 const MAX_INPUT_TOKENS = 2800;
-const OPENS_WITH_VERDICT = /^(sí|no)( \[|[,:;.])/i;
+const OPENS_WITH_VERDICT =
+  /^sí |^(?:\p{L}+,? ){0,2}(?:sí|no|incierto|depende)(?: \p{L}+mente| siempre)?(?: \[| ?[,:;.—–-])/iu;
 
 export interface EvidencedClaim {
   text: string;

@@ -1,12 +1,12 @@
 import { citedNumbers, withoutMarkers } from "./cited-numbers";
 import { conceptsOf, type Concept } from "./concepts";
-import { amountOf, derivedFigures, shareOf } from "./figures/derived-figures";
+import { amountOf, derivedFigures, PERCENT, shareOf } from "./figures/derived-figures";
 import { readFigures, type Figure } from "./figures/read-figures";
-import { sameFigure } from "./figures/same-figure";
+import { COUNTED_THINGS, sameFigure } from "./figures/same-figure";
 import type { ReadSource, ReadText } from "./read-source";
 
 export interface ClaimedFigure extends Figure {
-  /** The 20 % that either number of "1 de cada 5" may stand for. */
+  /** The percentage that it may stand for, in "1 de cada 5" or in "88 % (IC 95 %: 84-92)". */
   share: Figure | null;
 }
 
@@ -18,6 +18,9 @@ export interface Claim {
   figures: ClaimedFigure[];
 }
 
+const DATES = /(?:\b(?:del?|en|ano|y) |[(,;] ?)$/;
+const BOUNDS_A_PERCENTAGE =
+  /%[^%\d]{0,60}\bic(?: del?| al)? ?9\d ?%[ :,]*-?(?:[\d.,]+(?:-| a )-?)?$/;
 const SOURCES =
   /^ (?:de (?:l[oa]s|ell[oa]s)\b|(?:grandes )?(?:estudio|ensayo|revision|metaanalisis|fuente|cohorte|guia))/;
 
@@ -28,17 +31,29 @@ function isRhetorical(figure: Figure, citedCount: number): boolean {
   return /\b(l[oa]s|est[oa]s) $/.test(figure.before) && [2, 3, 4].includes(amountOf(figure));
 }
 
+export function claimedFigures(sentence: string): ClaimedFigure[] {
+  return (
+    readFigures(withoutMarkers(sentence), "es")
+      .map((figure, at, all) => {
+        const [part, whole] = figure.before.endsWith("de cada ")
+          ? all.slice(at - 1)
+          : all.slice(at);
+        const share = part && /^( [a-z]+)? de cada /.test(part.after) ? shareOf(part, whole) : null;
+        if (!figure.unit && BOUNDS_A_PERCENTAGE.test(figure.before)) {
+          return { ...figure, share: { ...figure, unit: PERCENT } };
+        }
+        return { ...figure, share: share && { ...share, bound: "about" as const } };
+      })
+      .filter(({ role }) => role !== "name")
+      // An interval is of 95 % unless said otherwise.
+      .filter((figure) => figure.role !== "level" || amountOf(figure) !== 95)
+      .filter((figure) => !isRhetorical(figure, citedNumbers(sentence).length))
+  );
+}
+
 export function readClaim(sentence: string): Claim {
   const text = withoutMarkers(sentence);
-  const figures = readFigures(text, "es")
-    .map((figure, at, all) => {
-      const [part, whole] = figure.before.endsWith("de cada ") ? all.slice(at - 1) : all.slice(at);
-      const share = part && /^( [a-z]+)? de cada /.test(part.after) ? shareOf(part, whole) : null;
-      return { ...figure, share: share && { ...share, bound: "about" as const } };
-    })
-    .filter(({ role }) => role !== "name" && role !== "level")
-    .filter((figure) => !isRhetorical(figure, citedNumbers(sentence).length));
-  return { text, concepts: conceptsOf(text), figures };
+  return { text, concepts: conceptsOf(text), figures: claimedFigures(sentence) };
 }
 
 export function statesFigure(passage: ReadText, figure: ClaimedFigure): boolean {
@@ -53,6 +68,7 @@ export function statesFigure(passage: ReadText, figure: ClaimedFigure): boolean 
 
 /** A title is the source's own word too, and so is the year that the model was told. */
 export function sourceStates(source: ReadSource, figure: ClaimedFigure): boolean {
-  if (!figure.unit && amountOf(figure) === source.year) return true;
+  const isYear = !figure.unit && DATES.test(figure.before) && !COUNTED_THINGS.test(figure.after);
+  if (isYear && amountOf(figure) === source.year) return true;
   return [source.title, ...source.passages].some((part) => statesFigure(part, figure));
 }

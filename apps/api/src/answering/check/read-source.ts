@@ -1,9 +1,10 @@
 import { foldText, type Paper } from "@sustento/shared";
 import { stemsOf } from "../glossary/stems";
 import { acronymsOf, spellOut } from "./acronyms";
+import { factsOf } from "./as-data";
 import { readFigures, type Figure } from "./figures/read-figures";
 import { unitName, type Implied } from "./figures/same-figure";
-import { measureAt } from "./figures/units";
+import { measuresIn } from "./figures/units";
 import { MAX_ABSTRACT_LENGTH, splitPassages, type Passage } from "./passages";
 
 export interface ReadText extends Implied {
@@ -18,6 +19,7 @@ export type ReadPassage = Passage & ReadText;
 export interface ReadSource {
   number: number;
   year: number | null;
+  facts: string;
   title: ReadText;
   passages: ReadPassage[];
   /** The title and the abstract. */
@@ -30,10 +32,7 @@ export interface ReadSource {
 
 function unitsNamedIn(text: string): string[] {
   const folded = foldText(text).replace(/\b(age[ds]?|older|younger)\b/, "years");
-  const starts = [...folded.matchAll(/(?<![a-z'’/])[a-zμµ]|%/g)];
-  return [
-    ...new Set(starts.map(({ index }) => unitName(measureAt(folded.slice(index, index + 30))))),
-  ];
+  return [...new Set(measuresIn(folded).map(unitName))];
 }
 
 export function readSource(paper: Paper, number: number): ReadSource {
@@ -63,6 +62,7 @@ export function readSource(paper: Paper, number: number): ReadSource {
   return {
     number,
     year: paper.year,
+    facts: factsOf(paper),
     title,
     passages,
     text,

@@ -66,13 +66,17 @@ function sourceContradicts(source: ReadSource, clause: string): boolean {
   );
   if (isOnlyTitle && shared.length < subjects.length) return false;
 
-  const mayBeMeant = (finding: Finding): boolean =>
-    figures.some((figure) => isDistinctive(figure) && statesFigure(finding, figure)) ||
-    closeness(finding) > closeness(closest) * (finding.stances.length > 0 ? 0.7 : 1) ||
-    (finding.stances.join() === stancesOf(clause, "es").join() &&
+  // A paper may report both, in two analyses, and then code cannot tell which one is meant.
+  const agrees = (finding: Finding): boolean =>
+    finding.stances.join() === stancesOf(clause, "es").join() &&
+    ((!figures.some(isDistinctive) && closeness(finding) >= closeness(closest) / 2) ||
       subjects.some(
         (each) => !each.isDrug && !shared.includes(each) && presence(each, finding.stems) === 1,
       ));
+  const mayBeMeant = (finding: Finding): boolean =>
+    figures.some((figure) => isDistinctive(figure) && statesFigure(finding, figure)) ||
+    closeness(finding) > closeness(closest) * (finding.stances.length > 0 ? 0.7 : 1) ||
+    agrees(finding);
   return !findings.some((each) => !against.includes(each) && mayBeMeant(each));
 }
 

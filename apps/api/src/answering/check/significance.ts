@@ -3,7 +3,7 @@ import { amountOf, isCount } from "./figures/derived-figures";
 import type { Figure } from "./figures/read-figures";
 import { sameFigure } from "./figures/same-figure";
 import { isDistinctive } from "./match-passages";
-import { readClaim, type Claim } from "./read-claim";
+import { claimedFigures, type Claim } from "./read-claim";
 import type { ReadSource, ReadText } from "./read-source";
 import { clausesOf, stancesOf } from "./stance";
 
@@ -31,7 +31,7 @@ function isSignificantAt(figures: Figure[], at: number): boolean | null {
 function isClauseMisstated(clause: string, passages: ReadText[], isHedged: boolean): boolean {
   const [stance, other] = stancesOf(clause, "es");
   if (other === "none") return false;
-  const results = readClaim(clause).figures.filter((each) => isDistinctive(each) && !isCount(each));
+  const results = claimedFigures(clause).filter((each) => isDistinctive(each) && !isCount(each));
   if (!stance || results.length === 0 || (stance !== "none" && isHedged)) return false;
   if (stance === "none" && /\b(mayor|menor|más|menos)\b.* que\b/.test(clause)) return false;
   // In "but not in women (35%)", the test that follows is of the contrast with the men.

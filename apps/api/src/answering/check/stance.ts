@@ -32,7 +32,8 @@ const CUES: Record<Language, Record<Stance | "doubt", RegExp>> = {
       words(`whether uncertain unclear insufficient non-?inferior(?:ity)? not_(?:inferior|only) trend tended than_(?:the_)?(?:anticipated|expected|predicted)
       hypothesi[sz]ed? aim(?:ed|s)? to_(?:determine|assess|evaluate|compare|investigate|examine)`),
     none: words(`(?<!(?:versus|vs\\.?|compared_(?:to|with)|than|or)_(?:the_)?)no
-      (?<!(?:who|that|which|those|patients)_(?:[a-z]+_)?)not neither nor none non-?significant(?:ly)? insignificant similar(?:ly(?!,))? comparable equivalent
+      (?<!(?:who|that|which|those|patients)_(?:[a-z]+_)?)not(?!_(?:included|eligible|enrolled))
+      not_(?:show|find|reveal|demonstrate|confirm|differ) neither nor none non-?significant(?:ly)? insignificant similar(?:ly(?!,))? comparable equivalent
       equal(?:ly)? same unchanged unaffected failed_to as_effective without_(?:an?y?_)?(?:significant|[a-z]+ing)`),
     down: words(`reduc(?:e[ds]?|ing|tions?) decreas(?:e[ds]?|ing) lower(?:ed|s|ing)? less(?!_than_[\\d.]) fewer fell
       declin(?:e[ds]?|ing) shorte(?:r|ned|ns) smaller diminished dropped attenuated prevent(?:ed|s)? protective`),

@@ -2,7 +2,7 @@ import type { Paper } from "@sustento/shared";
 import { estimateTokens } from "../../model/estimate-tokens";
 import type { Prompt } from "../../model/language-model";
 import type { Settings } from "../../settings";
-import { asData, questionAsData, titleAsData } from "../check/as-data";
+import { asData, factsOf, questionAsData, titleAsData } from "../check/as-data";
 import { abridge } from "./abridge";
 
 export interface Brief {
@@ -26,15 +26,9 @@ const REMINDER =
   "Responde en español. Termina cada oración con el número de su fuente, como [1] o [2].";
 
 function heading(paper: Paper, index: number): string {
-  const facts = [
-    paper.studyType?.replace("_", " "),
-    paper.animalStudy && "animal study",
-    paper.preprint && "preprint",
-    paper.expressionOfConcern && "under an expression of concern",
-    paper.year,
-  ].filter(Boolean);
+  const facts = factsOf(paper);
   const title = `[${index + 1}] ${titleAsData(paper.title)}`;
-  return facts.length > 0 ? `${title}\n(${facts.join(", ")})` : title;
+  return facts ? `${title}\n(${facts})` : title;
 }
 
 export function draftPrompt({ question, searchTerms, papers }: Brief, settings: Settings): Prompt {

@@ -1,5 +1,6 @@
 import ambiguous from "./data/ambiguous.json";
 import stopWords from "./data/stop-words.json";
+import { remembered } from "./remembered";
 import { wordsOf } from "./stems";
 import { SUBJECTS, type Meaning } from "./subjects";
 
@@ -27,6 +28,8 @@ function loosen(word: string): string {
     .replace(/[aeo]$/, "");
 }
 
+const loosened = remembered(loosen);
+
 // Only a dropped letter is forgiven: one changed letter can be another drug (clonidina, clonixina).
 function withALetterDropped([word = "", ...others]: string[]): string[] {
   if (others.length > 0 || word.length < SHORTEST_MISTYPED) return [];
@@ -42,10 +45,8 @@ function remember(index: Map<string, Meaning>, key: string, meaning: Meaning): v
   if (!index.has(key)) index.set(key, meaning);
 }
 
-const englishKey = (term: string): string =>
-  wordsOf(term)
-    .join(" ")
-    .replace(/(?<=\w{4})s$/, "");
+const inSingular = (words: string): string => words.replace(/(?<=\w{4})s$/, "");
+const englishKey = (term: string): string => inSingular(wordsOf(term).join(" "));
 
 for (const [entries, standing] of SUBJECTS) {
   for (const [spanish, english] of Object.entries(entries)) {
@@ -86,8 +87,8 @@ export function lookUp(words: string[], context: string[]): Meaning | undefined 
   if (senses) return senseIn(context, senses);
   return (
     exact.get(key) ??
-    loose.get(words.map(loosen).join(" ")) ??
-    lookUpEnglish(key) ??
+    loose.get(words.map(loosened).join(" ")) ??
+    inEnglish.get(inSingular(key)) ??
     mistyped.get(key)
   );
 }

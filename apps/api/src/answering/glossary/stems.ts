@@ -1,4 +1,5 @@
 import { foldText } from "@sustento/shared";
+import { remembered } from "./remembered";
 
 const SPELLINGS: [RegExp, string][] = [
   [/ph/g, "f"],
@@ -27,18 +28,7 @@ function stem(word: string): string {
   return spelled.replace(PLURAL, "").replace(ENDING, "");
 }
 
-// Abstracts repeat a small vocabulary, and stemming it anew was most of the cost of ranking.
-const MOST_REMEMBERED = 50_000;
-const stems = new Map<string, string>();
-
-function rememberedStem(word: string): string {
-  const known = stems.get(word);
-  if (known !== undefined) return known;
-  if (stems.size >= MOST_REMEMBERED) stems.clear();
-  const found = stem(word);
-  stems.set(word, found);
-  return found;
-}
+const rememberedStem = remembered(stem);
 
 /** One stem a word, equal across inflections, British spelling and most Spanish cognates. */
 export function stemsOf(text: string): string[] {

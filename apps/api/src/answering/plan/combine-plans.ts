@@ -65,14 +65,20 @@ export function combinePlans(proposed: string[][], reading: Reading): Concept[] 
   function weighed(concept: Concept): Concept {
     const rival = rivals.get(concept);
     if (rival) return { ...rival, terms: [...concept.terms, ...rival.terms] };
+    // An everyday word, such as "dog", may be the very subject.
+    if (planned.indexOf(concept) < 2 && concept.weight === ASIDE)
+      return { ...concept, weight: DOUBTFUL };
     if (traced.includes(concept) || !known.some(isTopic)) return concept;
     const isAccountedFor = untraced.indexOf(concept) < reading.unknownWords.length;
     if (missed.length > rivals.size) return capped(concept, isAccountedFor ? DOUBTFUL : ASIDE);
     return isAccountedFor ? concept : capped(concept, DOUBTFUL);
   }
 
+  // "Elevada" after a noun makes a term that no abstract may use, and a full plan did without it.
+  const isCoined = (concept: Concept): boolean =>
+    planned.filter(isTopic).length > 1 && !isTopic(concept) && isGuessed(concept);
   const added = omitted
     .filter((concept) => ![...rivals.values()].includes(concept))
-    .map((concept) => (isImplied(concept) ? capped(concept, ASIDE) : concept));
+    .map((concept) => (isImplied(concept) || isCoined(concept) ? capped(concept, ASIDE) : concept));
   return byImportance([...planned.map(weighed), ...added]);
 }

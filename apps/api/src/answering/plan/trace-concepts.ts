@@ -21,15 +21,15 @@ function cuesOf({ terms, unknownWords }: Reading): string[] {
 }
 
 /** A glossary concept with the model's synonyms, but for those that name something not asked. */
-function enriched(concept: Concept, synonyms: string[], cues: string[]): Concept {
-  const added = synonyms.filter((term) => {
+function enriched(concept: Concept, own: Concept, cues: string[]): Concept {
+  const added = own.terms.filter((term) => {
     const known = lookUpEnglish(term);
     const isAnother =
       known && (known.role !== concept.role || !narrowsSearch(known) || isDrug(known));
     return !sharesTerm(concept.terms, [term]) && (!isAnother || holds([term], cues));
   });
-  // What the model picks out of a patient's history is not background after all.
-  const weight = Math.max(concept.weight, lookUpEnglish(concept.terms[0] ?? "")?.weight ?? 0);
+  // What the model picks is neither a patient's history nor a guess at a spelling after all.
+  const weight = Math.max(concept.weight, (lookUpEnglish(concept.terms[0] ?? "") ?? own).weight);
   return { ...concept, weight, terms: [...concept.terms, ...added] };
 }
 
@@ -66,7 +66,7 @@ export function traceConcepts(
     const own = asProposed(synonyms, position);
     const same = known.find(isThis);
     const part = known.find((concept) => narrowsSearch(concept) && holds(synonyms, concept.terms));
-    if (same) planned.push(enriched(same, synonyms, cues));
+    if (same) planned.push(enriched(same, own, cues));
     else if (part)
       planned.push({ ...own, role: part.role, weight: Math.max(own.weight, part.weight) });
     else {

@@ -1,8 +1,9 @@
 import { stancesOf } from "../stance";
 import type { Figure } from "./read-figures";
 
-const PERCENT = { kind: "percent", size: 1 };
+export const PERCENT = { kind: "percent", size: 1 };
 const RATIO = /\b(?:a?[ROH]R|IRR)s?\b|\b[Rr]atios?\b|[Rr]elative (?:risk|hazard|odds|rate)/;
+const PROPORTION = /sensib|especific|predictiv|exactitud/;
 const OUT_OF = /^(?: [a-z]+)? ?(?:\/|(?:out )?of(?: the)?|in|de(?: cada| l[oa]s)?) ?\d/;
 
 export const amountOf = (figure: Figure): number => figure.values[0]?.amount ?? NaN;
@@ -45,9 +46,10 @@ export function derivedFigures(claimed: Figure, passage: string, figures: Figure
   // A ratio of 0.8 is 20 % less, and not 20 % more.
   const said = stancesOf(`${claimed.before}${claimed.after.slice(0, 12)}`, "es").join();
   const ratios = decimals.filter((ratio) => said !== (amountOf(ratio) < 1 ? "up" : "down"));
-  const fractions = RATIO.test(passage)
-    ? ratios.map((ratio) => Math.abs(1 - amountOf(ratio)))
-    : decimals.map(amountOf).filter((amount) => amount < 1);
+  const fractions =
+    RATIO.test(passage) && !PROPORTION.test(claimed.before)
+      ? ratios.map((ratio) => Math.abs(1 - amountOf(ratio)))
+      : decimals.map(amountOf).filter((amount) => amount < 1);
   const asPercent = fractions.map((fraction) => worth(100 * fraction, claimed));
   return [
     ...asPercent,

@@ -38,7 +38,7 @@ const NAMED =
   /(?:[a-z]{2}-?|\b[a-wyz]|\b(?:tipo|type|fase|phase|grado|grade|estadio|stage|grupo|group) )$/;
 const P_VALUE =
   /\bp\b(?:[ -]values?| for \w+)? ?(?:[=<>≤≥] ?|(?:de|of|or|less than|menor \w+) ){1,3}$/;
-const INTERVAL = /\b(?:ic|ci|confianza|confidence|credib)/;
+const INTERVAL = /\b(?:i\.?c|c\.?i|confianza|confidence|credib)/;
 /** What may stand between figures that share the last one's unit, as in "5 vs 10 mg". */
 const SHARES_UNIT =
   /^[ ,-]*(?:a|to|y|and|o|or|vs\.?|versus|frente a|compared (?:with|to)|±|\+\/-)? ?-?$/;

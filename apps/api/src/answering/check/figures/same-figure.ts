@@ -2,7 +2,7 @@ import type { Figure, Value } from "./read-figures";
 
 const DOSES = ["mass", "volume", "activity", "amount"];
 
-const COUNTED_THINGS =
+export const COUNTED_THINGS =
   /^ (?!versus|tras|mientras|menos|unidades|units|puntos|whereas|plus)[a-z]{3,}[^s ]s\b/;
 
 const isNear = (a: number, b: number, share: number): boolean =>

@@ -56,6 +56,11 @@ const UNIT = new RegExp(
   `^[ -]?(?:${NAMES.map(([names]) => `(${anyOf(names)})`).join("|")})(?![a-z])`,
 );
 
+const UNIT_START = new RegExp(
+  `(?:(?<![a-z'’/])|(?=%))(?=${anyOf(NAMES.map(([names]) => names).join(" "))}(?![a-z]))`,
+  "g",
+);
+
 const PER = /^ ?(?:\/|per |por )/;
 const INVERSE = /^\^?\(?-1\)?/;
 const PERIODS: [RegExp, number][] = [
@@ -110,4 +115,11 @@ export function measureAt(text: string): Measure {
     else measure.per = next.unit;
     rest = next.rest.replace(INVERSE, "");
   }
+}
+
+/** Every measure that a folded text names, with a number or without. */
+export function measuresIn(text: string): Measure[] {
+  return Array.from(text.matchAll(UNIT_START), ({ index }) =>
+    measureAt(text.slice(index, index + 30)),
+  );
 }

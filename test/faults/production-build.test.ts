@@ -1,4 +1,5 @@
-import { execFile } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
 import { promisify } from "node:util";
 import { createScratchDatabase } from "@sustento/db/testing";
 import { beforeAll, expect, it, onTestFinished } from "vitest";
@@ -71,4 +72,20 @@ it("says in one line why it cannot start, migrates twice at once, and answers th
   expect(await worker.metric('sustento_queries_total{outcome="answered"}')).toBe(1);
   await expect(user.get("/metrics")).rejects.toThrow("404");
   expect(await worker.end("SIGTERM")).toBe(0);
+});
+
+it("stops cleanly when SIGTERM is sent to `npm start`", async () => {
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+  const settings = { DATABASE_URL: database.url, HOST: "127.0.0.1", LOG_LEVEL: "info" };
+  const npm = spawn("npm", ["start", "--silent"], {
+    cwd: new URL("../..", import.meta.url),
+    env: { ...process.env, ...TEST_ENVIRONMENT, ...settings },
+  });
+  const { pid } = JSON.parse(String(await once(npm.stdout, "data")));
+
+  npm.kill("SIGTERM");
+  const [code] = await once(npm, "exit");
+  expect(() => process.kill(pid)).toThrow("ESRCH");
+  expect(code).toBe(0);
 });

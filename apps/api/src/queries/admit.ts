@@ -10,6 +10,12 @@ import { running } from "./running";
 
 const BUSY_RETRY_SECONDS = 10;
 
+export function busy(): ApiError {
+  return new ApiError(503, "unavailable", t("queries:errors.busy"), {
+    retryAfterSeconds: BUSY_RETRY_SECONDS,
+  });
+}
+
 /** Refuses a new query that may not start now. The user's row must be locked. */
 export async function admitQuery(
   tx: Transaction,
@@ -37,8 +43,5 @@ export async function admitQuery(
   if (quota.remaining === 0)
     throw new ApiError(402, "quota_exhausted", t("queries:errors.quota_exhausted"));
   if (facts.throttledSeconds) throw askToWait("too_many_uncharged", facts.throttledSeconds);
-  if (facts.waiting >= settings.ANSWER_QUEUE_LIMIT)
-    throw new ApiError(503, "unavailable", t("queries:errors.busy"), {
-      retryAfterSeconds: BUSY_RETRY_SECONDS,
-    });
+  if (facts.waiting >= settings.ANSWER_QUEUE_LIMIT) throw busy();
 }

@@ -12,10 +12,11 @@ import { ApiError, notFound, unauthorized } from "../lib/api-error";
 import { reserveCharge, wasEverSubmitted } from "../quota/charges";
 import type { Runtime } from "../services";
 import { releaseAbandonedQuery } from "./abandoned";
-import { admitQuery } from "./admit";
+import { admitQuery, busy } from "./admit";
 import { enqueueAnswer } from "./answer-job";
 import { loadQueries, ownQuery, toQuery } from "./load";
 import { removeUncharged } from "./remove";
+import { isSaturated } from "./saturation";
 
 type Submission = ParsedInputOf<typeof queryEndpoints.submit>;
 
@@ -52,6 +53,7 @@ export async function submitQuery(
   submission: Submission,
 ): Promise<Query> {
   const { retryOf, ...asked } = submission;
+  const arrivedAt = runtime.clock.now();
   await releaseAbandonedQuery(runtime, userId);
   return runtime.db.transaction(async (tx) => {
     const revision = await nextRevision(tx, userId);
@@ -59,6 +61,7 @@ export async function submitQuery(
 
     if (await wasEverSubmitted(tx, asked.id)) return repeatOf(tx, userId, submission);
 
+    if (isSaturated(runtime, arrivedAt)) throw busy();
     await admitQuery(tx, runtime.settings, userId);
     const earlierQuestion = asked.followUpOf && (await questionOf(tx, userId, asked.followUpOf));
     const [row] = await tx

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { charges, entitlements, queries, quotaPeriods, users } from "@sustento/db";
 import { eq, sql } from "drizzle-orm";
-import { beforeEach, describe, expect, it } from "vitest";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { sweepAbandonedQueries } from "../../src/queries/abandoned";
 import {
@@ -119,6 +119,21 @@ describe("submitting", () => {
       "1000",
     );
     expect((await user.submit({ question: "e\u0301".repeat(1000) })).status).toBe(200);
+  });
+
+  it("to a saturated process is refused, uncharged, but neither a burst nor a repeat is", async () => {
+    const [early, late] = await atOnce(2, () => api.newAsker());
+    onTestFinished(() => void vi.restoreAllMocks());
+    vi.spyOn(api.db.$client, "waitingCount", "get").mockReturnValue(1000);
+    const now = vi.spyOn(api.services.clock, "now").mockReturnValue(new Date());
+    const { status, body } = await early.submit();
+    expect(status).toBe(200);
+
+    let time = Date.now();
+    now.mockImplementation(() => new Date((time += 1000)));
+    expect((await late.submit()).status).toBe(503);
+    expect(await late.charges()).toEqual([]);
+    expect((await early.submit({ id: body.id })).status).toBe(200);
   });
 
   it("past the queue's limit is refused, uncharged, until there is room", async () => {

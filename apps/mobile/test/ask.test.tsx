@@ -2,7 +2,7 @@ import { queryEndpoints } from "@sustento/shared";
 import { anAnsweredQuery } from "@sustento/shared/testing";
 import { focusManager } from "@tanstack/react-query";
 import { screen, waitFor } from "@testing-library/react-native";
-import { AccessibilityInfo, Linking } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Linking } from "react-native";
 import { BackendUnreachable } from "@/services/backend";
 import { usePlansSheetStore } from "@/stores/plans-sheet";
 import {
@@ -35,6 +35,25 @@ it("refuses a question that is too short or too long, and cuts nothing", async (
   expect(screen.getByText("Escribe como máximo 1000 caracteres")).toBeOnTheScreen();
   expect(screen.getByText("1001/1000")).toBeOnTheScreen();
   expect(services.started).toEqual([]);
+});
+
+it("makes room for the button above a small phone's keyboard", async () => {
+  const window = Dimensions.get("window");
+  const keyboard = (change: string) =>
+    perform(() => {
+      const event = { endCoordinates: { screenY: 407, height: 260 } };
+      for (const when of ["Will", "Did"])
+        DeviceEventEmitter.emit(`keyboard${when}${change}`, event);
+    });
+  launch(services);
+  await screen.findByText("Pregunta como a un colega");
+  await keyboard("Show");
+  await perform(() => Dimensions.set({ window: { ...window, height: 667 } }));
+  const whileCramped = screen.queryByText("Pregunta como a un colega");
+  await perform(() => Dimensions.set({ window }));
+  expect(whileCramped).toBeNull();
+  expect(screen.getByText("Pregunta como a un colega")).toBeOnTheScreen();
+  await keyboard("Hide");
 });
 
 it("goes from an example through searching, sources and drafting to the answer", async () => {
@@ -73,6 +92,7 @@ it("keeps the draft and its options through a 401 and a restart", async () => {
   await press("Modo tesis", "switch");
   await press("Preguntar");
   await waitFor(() => expect(screen.queryByLabelText(FIELD)).toBeNull());
+  expect(screen.queryByText("Reintentar")).toBeNull();
   app.unmount();
 
   await services.tokens.write(credentials!);

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { errorText } from "@/lib/error-text";
 import { submitQuestion, type QuestionRequest } from "@/services/asking/submit-question";
-import { isRefusal } from "@/services/backend";
+import { isFinalRefusal, isRefusal } from "@/services/backend";
 import { askToConfirm } from "@/stores/confirmation";
 import { openPlans } from "@/stores/plans-sheet";
 import { hideSnack, showSnack } from "@/stores/snack";
@@ -51,12 +51,18 @@ export function useAsk(): Asking {
           ? navigation.dispatch(StackActions.replace("Answer", { id }))
           : openAnswer(id),
       onError(error) {
+        // Welcome says why, and a retry could only fail again.
+        if (isRefusal(error, "unauthorized")) return;
         if (isRefusal(error, "quota_exhausted")) return openPlans();
         if (isRefusal(error, "query_running") && error.reply.runningId) {
           return void offerRunning(error.reply.runningId);
         }
         const action = { label: t("common:actions.retry"), onPress: () => ask(request) };
-        showSnack({ tone: "bad", text: errorText(error), action });
+        showSnack({
+          tone: "bad",
+          text: errorText(error),
+          ...(!isFinalRefusal(error) && { action }),
+        });
       },
     });
   }

@@ -8,7 +8,7 @@ import { moveFocus } from "@/lib/move-focus";
 import { useHardwareBack } from "./useHardwareBack";
 
 /** Leaves the label over the sources in sight. */
-const ABOVE_CARD = 48;
+const ABOVE_CARD = 38;
 
 export interface OpenCitation extends Citation {
   sentenceIndex: number;

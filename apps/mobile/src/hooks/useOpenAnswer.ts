@@ -6,7 +6,8 @@ export function useOpenAnswer(): (id: string) => void {
   const navigation = useNavigation();
   return (id) => {
     Keyboard.dismiss();
-    const depth = [...(navigation.getState()?.routes ?? [])]
+    const stack = navigation.getParent<typeof navigation | undefined>() ?? navigation;
+    const depth = [...(stack.getState()?.routes ?? [])]
       .reverse()
       .findIndex(({ params }) => params && "id" in params && params.id === id);
     if (depth === 0) return;

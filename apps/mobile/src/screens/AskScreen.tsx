@@ -1,7 +1,8 @@
+import { useFocusEffect } from "@react-navigation/native";
 import Gem from "lucide-react-native/icons/gem";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import UserRound from "lucide-react-native/icons/user-round";
-import { useRef, type ReactElement } from "react";
+import { useCallback, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { FiltersControl } from "@/components/ask/FiltersControl";
@@ -17,8 +18,13 @@ export function AskScreen(): ReactElement {
   const { t } = useTranslation();
   const plan = useAccount().data?.plan;
   const page = useRef<ScrollView>(null);
-  const fillQuestion = useFillQuestion(() => page.current?.scrollTo({ y: 0, animated: false }));
-  const planTag = plan && <ToneTag icon={PLAN_ICONS[plan]} label={t(`plans.${plan}`)} />;
+  const showField = useCallback(() => page.current?.scrollTo({ y: 0, animated: false }), []);
+  const fillQuestion = useFillQuestion(showField);
+  // "Reformular" fills the field from another screen.
+  useFocusEffect(showField);
+  const planTag = plan && (
+    <ToneTag maxFontSizeMultiplier={1.15} icon={PLAN_ICONS[plan]} label={t(`plans.${plan}`)} />
+  );
   return (
     <Page topBar={<TopBar trailing={planTag} />}>
       <PageScroll ref={page}>

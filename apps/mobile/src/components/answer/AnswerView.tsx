@@ -14,6 +14,7 @@ import {
 } from "@/components/ui";
 import { useAssistedReading } from "@/hooks/useAssistedReading";
 import { useCitationJump } from "@/hooks/useCitationJump";
+import { useSmallPhone } from "@/hooks/useSmallPhone";
 import type { ShownAnswer } from "@/lib/answer/evidence";
 import { space } from "@/theme";
 import { AnswerCard } from "./AnswerCard";
@@ -27,6 +28,8 @@ interface Props {
   kind: QuestionKind;
   dock?: ActionButtonProps[];
   sourceActions?: SourceActions;
+  /** Says why there is no answer. */
+  outcome?: ReactNode;
   /** Follows the answer. */
   children: ReactNode;
 }
@@ -37,6 +40,7 @@ export function AnswerView({
   kind,
   dock = [],
   sourceActions,
+  outcome,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation(["answer", "evidence"]);
@@ -46,8 +50,11 @@ export function AnswerView({
   const assisted = useAssistedReading();
   const [toggled, setToggled] = useState(false);
   const unfolded = assisted !== toggled;
+  // Under the cards it would be out of sight.
+  const outcomeFirst = useSmallPhone() || assisted;
   const emergency = emergencyKind(answer.question) ?? emergencyKind(shownQuestion(answer));
 
+  const hasAnswer = answer.status === "drafting" || answer.status === "answered";
   const skip = {
     label: t("sources.skip"),
     icon: ArrowDown,
@@ -59,7 +66,7 @@ export function AnswerView({
 
   function dockActions(): ActionButtonProps[] {
     if (citation) return [{ label: t("sources.back"), icon: ArrowDown, onPress: jump.backToClaim }];
-    return unfolded && !assisted ? [skip] : dock;
+    return unfolded && !assisted && hasAnswer ? [skip] : dock;
   }
 
   return (
@@ -69,7 +76,8 @@ export function AnswerView({
           <View style={styles.top}>
             <AskedQuestion answer={answer} kind={kind} />
             {emergency && <EmergencyAdvice kind={emergency} />}
-            {unfolded && assisted && answer.sources.length > 0 && <LinkButton {...skip} />}
+            {outcomeFirst && outcome}
+            {unfolded && assisted && hasAnswer && <LinkButton {...skip} />}
           </View>
           <SourceRail
             answer={answer}
@@ -94,6 +102,7 @@ export function AnswerView({
             {answer.status === "answered" && <GroupLabel label={t("evidence:answerHeading")} />}
           </View>
           <AnswerCard answer={answer} citation={citation} onCite={jump.open} />
+          {!outcomeFirst && outcome}
           {children}
         </View>
       </PageScroll>

@@ -81,8 +81,8 @@ export function Claim({
       onAccessibilityAction={({ nativeEvent }) => cite(Number(nativeEvent.actionName))}
     >
       <ThemedText
+        accessible={false}
         variant="answer"
-        suppressHighlighting
         onPress={() => cite()}
         style={leading && styles.leading}
       >
@@ -100,8 +100,7 @@ const useStyles = themedStyles((colors) => ({
   leading: { fontFamily: font.readingSemibold },
   tinted: { backgroundColor: colors.brandTint },
   marker: {
-    marginHorizontal: 1,
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
     borderRadius: 6,
     fontFamily: font.readingSemibold,
     fontSize: 14,

@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { citedNumbers, isRunning, type Query } from "@sustento/shared";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Flag from "lucide-react-native/icons/flag";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ShareAnswerSheet } from "@/components/sharing/ShareAnswerSheet";
@@ -19,7 +18,7 @@ import { FollowUpSheet } from "./FollowUpSheet";
 import { PaperSheet } from "./PaperSheet";
 import { ReportSheet } from "./ReportSheet";
 import { SearchNotes } from "./SearchNotes";
-import { FailurePanel, NoSourcesPanel } from "./Unanswered";
+import { Unanswered } from "./Unanswered";
 import { useAnswerDock } from "./useAnswerDock";
 
 type SheetName = "source" | "share" | "thesis" | "followUp" | "report";
@@ -27,7 +26,6 @@ type SheetName = "source" | "share" | "thesis" | "followUp" | "report";
 /** An answer with all that its owner can do. */
 export function OwnAnswer({ query }: { query: Query }): ReactElement {
   const { t } = useTranslation("answer");
-  const navigation = useNavigation();
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [sourceNumber, setSourceNumber] = useState(1);
   const [ticked, setTicked] = useState<number[]>([]);
@@ -57,8 +55,6 @@ export function OwnAnswer({ query }: { query: Query }): ReactElement {
     onThesis: thesisMode ? () => addToThesis(...citedNumbers(query)) : undefined,
   });
   useProgressFeedback(query);
-  // Sheets lie over the whole app, so they would cover the next screen too.
-  useEffect(() => navigation.addListener("blur", () => setSheet(null)), [navigation]);
 
   return (
     <>
@@ -76,9 +72,8 @@ export function OwnAnswer({ query }: { query: Query }): ReactElement {
         kind={query.followUpOf ? "followUp" : "own"}
         dock={dock}
         sourceActions={{ showAbstract, addToThesis: thesisMode ? addToThesis : undefined }}
+        outcome={<Unanswered query={query} />}
       >
-        {query.status === "no_sources" && <NoSourcesPanel query={query} />}
-        {query.status === "failed" && <FailurePanel query={query} />}
         <FollowUps query={query} onAsk={() => setSheet("followUp")} />
         {!running && <SearchNotes answer={query} />}
         {answered && (

@@ -3,7 +3,7 @@ import { queryEndpoints, REPORT_REASONS } from "@sustento/shared";
 import type { ReactElement } from "react";
 import { Controller, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ChipGroup } from "@/components/ask/ChipGroup";
+import { ChoiceSet } from "@/components/ask/ChoiceSet";
 import { ActionButton, ChoiceChip, FieldProblem, LabeledField, Sheet } from "@/components/ui";
 import { useOnline } from "@/hooks/useOnline";
 import { useReportAnswer } from "@/hooks/useReportAnswer";
@@ -40,7 +40,7 @@ export function ReportSheet({ open, onClose, queryId }: Props): ReactElement {
 
   return (
     <Sheet open={open} onClose={onClose} title={t("report.title")} subtitle={t("report.subtitle")}>
-      <ChipGroup role="radiogroup" label={t("report.reason")}>
+      <ChoiceSet role="radiogroup" label={t("report.reason")}>
         {REPORT_REASONS.map((option) => (
           <ChoiceChip
             key={option}
@@ -50,7 +50,7 @@ export function ReportSheet({ open, onClose, queryId }: Props): ReactElement {
             onPress={() => reason.field.onChange(option)}
           />
         ))}
-      </ChipGroup>
+      </ChoiceSet>
       <FieldProblem text={reason.fieldState.error && t("report.reasonRequired")} />
       <Controller
         control={control}

@@ -9,7 +9,12 @@ import { StatusPanel, Surface, ToneTag, type ActionButtonProps } from "@/compone
 import { useAskAgain } from "@/hooks/useAskAgain";
 import { filterLabels } from "@/lib/answer/evidence";
 
-export function NoSourcesPanel({ query }: { query: Query }): ReactElement {
+export function Unanswered({ query }: { query: Query }): ReactElement | null {
+  if (query.status === "no_sources") return <NoSourcesPanel query={query} />;
+  return query.status === "failed" ? <FailurePanel query={query} /> : null;
+}
+
+function NoSourcesPanel({ query }: { query: Query }): ReactElement {
   const { t } = useTranslation("answer", { keyPrefix: "noSources" });
   const filtered = filterLabels(query.filters).length > 0;
   const unfilter: ActionButtonProps = {
@@ -31,7 +36,7 @@ export function NoSourcesPanel({ query }: { query: Query }): ReactElement {
   );
 }
 
-export function FailurePanel({ query }: { query: Query }): ReactElement {
+function FailurePanel({ query }: { query: Query }): ReactElement {
   const { t } = useTranslation("answer", { keyPrefix: "failed" });
   return (
     <Surface rows>

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
 import { shownQuestion, type Query } from "@sustento/shared";
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import Copy from "lucide-react-native/icons/copy";
@@ -8,6 +7,7 @@ import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 import type { ActionButtonProps } from "@/components/ui";
 import { useAskAgain } from "@/hooks/useAskAgain";
+import { useBackToAsk } from "@/hooks/useBackToAsk";
 import { useFillQuestion } from "@/hooks/useFillQuestion";
 import type { QueryStream } from "@/hooks/useQueryStream";
 import { copiedAnswer } from "@/lib/answer/answer-text";
@@ -26,11 +26,8 @@ export function useAnswerDock(
   { stream, onShare, onThesis }: Options,
 ): ActionButtonProps[] {
   const { t } = useTranslation(["answer", "common"]);
-  const navigation = useNavigation();
   const askAgain = useAskAgain(query, query.filters);
-  const fillQuestion = useFillQuestion(() =>
-    navigation.dispatch(StackActions.popTo("Tabs", { screen: "Ask" })),
-  );
+  const fillQuestion = useFillQuestion(useBackToAsk());
 
   const retry = { label: t("common:actions.retry"), icon: RotateCw };
   const rephrase = {

@@ -6,7 +6,7 @@ import { ActionButton, ChoiceChip, Sheet } from "@/components/ui";
 import { useAskOption } from "@/hooks/useDrafts";
 import { filterLabels } from "@/lib/answer/evidence";
 import { space } from "@/theme";
-import { ChipGroup } from "./ChipGroup";
+import { ChoiceSet } from "./ChoiceSet";
 
 interface Props {
   open: boolean;
@@ -42,28 +42,16 @@ export function FiltersSheet({ open, onClose }: Props): ReactElement {
       onClose={onClose}
       title={t("filters.title")}
       subtitle={t("filters.subtitle")}
-      pinned={
-        <View style={styles.actions}>
-          <ActionButton
-            look="tinted"
-            label={t("filters.clear")}
-            disabled={filterLabels(filters).length === 0}
-            onPress={() => setFilters({})}
-            style={styles.clear}
-          />
-          <ActionButton label={t("filters.done")} onPress={onClose} style={styles.done} />
-        </View>
-      }
     >
-      <ChipGroup label={t("filters.years")}>
+      <ChoiceSet label={t("filters.years")}>
         {chip("lastYears", 5)}
         {chip("lastYears", 10)}
-      </ChipGroup>
-      <ChipGroup label={t("filters.region")}>
+      </ChoiceSet>
+      <ChoiceSet label={t("filters.region")}>
         {chip("region", "peru")}
         {chip("region", "latin_america")}
-      </ChipGroup>
-      <ChipGroup label={t("filters.studyTypes")}>
+      </ChoiceSet>
+      <ChoiceSet label={t("filters.studyTypes")}>
         {studyTypeSchema.options.map((type) => (
           <ChoiceChip
             key={type}
@@ -72,8 +60,18 @@ export function FiltersSheet({ open, onClose }: Props): ReactElement {
             onPress={() => toggleType(type)}
           />
         ))}
-      </ChipGroup>
-      <ChipGroup label={t("filters.access")}>{chip("openAccess", true)}</ChipGroup>
+      </ChoiceSet>
+      <ChoiceSet label={t("filters.access")}>{chip("openAccess", true)}</ChoiceSet>
+      <View style={styles.actions}>
+        <ActionButton
+          look="tinted"
+          label={t("filters.clear")}
+          disabled={filterLabels(filters).length === 0}
+          onPress={() => setFilters({})}
+          style={styles.clear}
+        />
+        <ActionButton label={t("filters.done")} onPress={onClose} style={styles.done} />
+      </View>
     </Sheet>
   );
 }

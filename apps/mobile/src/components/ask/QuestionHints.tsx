@@ -37,6 +37,7 @@ export function QuestionHints({ text, onHero }: Props): ReactElement {
       </ThemedText>
       <ThemedText
         variant={tooLong ? "smallStrong" : "small"}
+        maxFontSizeMultiplier={1.2}
         style={{ color: tooLong ? firm : calm }}
       >
         {t("counter", { length, max: QUESTION_LENGTH.max })}

@@ -5,18 +5,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 import { ActionButton, BrandPanel, FieldProblem, GlassInset } from "@/components/ui";
 import { useAskOption, useDraftText } from "@/hooks/useDrafts";
+import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
 import { useQuestionForm } from "@/hooks/useQuestionForm";
+import { useSmallPhone } from "@/hooks/useSmallPhone";
 import { hero, space, typeScale } from "@/theme";
 import { AskHeading } from "./AskHeading";
 import { EmergencyAdvice } from "./EmergencyAdvice";
 import { QuestionHints } from "./QuestionHints";
 import { ThesisSwitch } from "./ThesisSwitch";
 
-const SMALL_PHONE_WIDTH = 360;
+const NARROW = 360;
 
 export function QuestionPanel(): ReactElement {
   const { t } = useTranslation("ask");
-  const compact = useWindowDimensions().width <= SMALL_PHONE_WIDTH;
+  const compact = useWindowDimensions().width <= NARROW;
+  const keyboardOpen = useKeyboardOpen();
+  // With the heading, the keyboard would cover the button.
+  const cramped = useSmallPhone() && keyboardOpen;
   const [focused, setFocused] = useState(false);
   const [thesisMode, setThesisMode] = useAskOption("thesisMode");
   const [filters] = useAskOption("filters");
@@ -27,10 +32,14 @@ export function QuestionPanel(): ReactElement {
   return (
     <BrandPanel style={compact ? styles.compactPanel : styles.panel}>
       {/* In the heading's place the advice is above the keyboard, and the field barely moves. */}
-      {emergency ? <EmergencyAdvice kind={emergency} /> : <AskHeading compact={compact} />}
+      {emergency ? (
+        <EmergencyAdvice kind={emergency} />
+      ) : (
+        !cramped && <AskHeading compact={compact} />
+      )}
       <GlassInset
         field
-        style={[styles.field, !emergency && styles.roomy, focused && styles.focused]}
+        style={[styles.field, !emergency && !cramped && styles.roomy, focused && styles.focused]}
       >
         <TextInput
           multiline
@@ -43,7 +52,7 @@ export function QuestionPanel(): ReactElement {
           onChangeText={field.onChangeText}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={styles.input}
+          style={[styles.input, cramped && styles.shortInput]}
         />
         <FieldProblem onHero text={problem} />
         <QuestionHints onHero text={field.value} />
@@ -78,6 +87,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
+  shortInput: { maxHeight: 100 },
   actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
   // Fills the row only when large text pushes it under the switch.
   submit: { flexGrow: 1 },

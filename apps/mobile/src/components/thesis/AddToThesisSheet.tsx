@@ -1,7 +1,7 @@
 import type { Source } from "@sustento/shared";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ChipGroup } from "@/components/ask/ChipGroup";
+import { ChoiceSet } from "@/components/ask/ChoiceSet";
 import { ActionButton, ChoiceChip, FieldProblem, ListLoading, Sheet } from "@/components/ui";
 import { useCollections } from "@/hooks/useCollections";
 import { useAddPapers, usePaperChoice } from "@/hooks/usePaperChoice";
@@ -62,7 +62,7 @@ function Opening({ open, onClose, sources, ticked }: Props): ReactElement {
         <ListLoading rowHeight={88} />
       ) : (
         <>
-          <ChipGroup role="radiogroup" label={t("collection.overline")}>
+          <ChoiceSet role="radiogroup" label={t("collection.overline")}>
             {[...collections, { id: NEW, name: t("name.new") }].map(({ id, name }) => (
               <ChoiceChip
                 key={id}
@@ -72,7 +72,7 @@ function Opening({ open, onClose, sources, ticked }: Props): ReactElement {
                 onPress={() => setPickedId(id)}
               />
             ))}
-          </ChipGroup>
+          </ChoiceSet>
           {!picked && <CollectionNameField control={control} />}
           <PaperChecklist options={options} />
         </>

@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function ChipGroup({ label, role = "group", children }: Props): ReactElement {
+export function ChoiceSet({ label, role = "group", children }: Props): ReactElement {
   return (
     <View style={styles.group}>
       <ThemedText role="heading" aria-level={3} variant="overline" ink="faint">

@@ -135,7 +135,10 @@ test("a user moves to an .edu.pe address, downloads their data and deletes the a
   await expect(user.get("/account")).rejects.toThrow("401");
 });
 
-for (const [network, message] of [["returns at once", "Eliminamos tu cuenta"]]) {
+for (const [network, message] of [
+  ["returns at once", "Eliminamos tu cuenta"],
+  ["is down until a restart", "No pudimos conectar"],
+]) {
   test(`a deletion whose reply is lost wipes the phone if the network ${network}`, async ({
     page,
     stack,

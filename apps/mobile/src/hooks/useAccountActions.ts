@@ -2,7 +2,7 @@ import { accountEndpoints, authEndpoints } from "@sustento/shared";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { errorText } from "@/lib/error-text";
-import { deleteAccount, wipeIfDeleted } from "@/services/account-deletion";
+import { deleteAccount } from "@/services/account-deletion";
 import { askToConfirm } from "@/stores/confirmation";
 import { showSnack } from "@/stores/snack";
 import { useServices, useSession, useUserSpace } from "./useServices";
@@ -77,8 +77,6 @@ export function useDeleteAccount(): Action {
     async mutationFn() {
       await deleteAccount(space);
       await session.signOut();
-      // Another call's 401 may have ended the sign-in first, and that keeps drafts.
-      await wipeIfDeleted(space);
     },
     onSuccess: () => showSnack({ tone: "good", text: t("delete.done") }),
     onError: showFailure,

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
+import { wipeIfDeleted } from "@/services/account-deletion";
 import type { Credentials, Services } from "@/services/services";
 import { openUserSpace, type UserSpace } from "@/services/user-space";
 import { cancelConfirmation } from "./confirmation";
@@ -24,6 +25,7 @@ export function createSession(services: Services): StoreApi<Session> {
       cancelConfirmation();
       hideSnack();
       await Promise.all([services.tokens.clear(), space?.close(expired ? "unsynced" : "nothing")]);
+      if (space) await wipeIfDeleted(space);
       services.exporter.forgetFiles?.();
     }
 

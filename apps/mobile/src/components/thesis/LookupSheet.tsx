@@ -3,15 +3,16 @@ import { lookupEndpoints, type Collection } from "@sustento/shared";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { ActionButton, FieldProblem, LabeledField, Notice, Sheet } from "@/components/ui";
+import { ActionButton, FieldProblem, Notice, Sheet } from "@/components/ui";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useOnline } from "@/hooks/useOnline";
 import { useAddPapers, usePaperChoice } from "@/hooks/usePaperChoice";
 import { usePaperLookup } from "@/hooks/usePaperLookup";
-import { validationText } from "@/lib/error-text";
 import { editErrorText } from "@/lib/thesis-errors";
+import { IdentifiersField } from "./IdentifiersField";
 import { PaperChecklist } from "./PaperChecklist";
 
 const MISSES = ["notFound", "unreadable"] as const;
@@ -31,7 +32,6 @@ export function LookupSheet({ open, onClose, collection }: Props): ReactElement 
   const found = lookup.data;
   const { options, chosen } = usePaperChoice(found?.papers ?? [], collection, () => true);
   const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { text: "" } });
-  const { field, fieldState } = useController({ control, name: "text" });
   const adding = useAddPapers(() => {
     onClose();
     reset();
@@ -43,6 +43,8 @@ export function LookupSheet({ open, onClose, collection }: Props): ReactElement 
     lookup.mutate(input);
   });
   const error = lookup.error ?? adding.error;
+  const tally = options.length > 0 ? t("lookup.found", { count: options.length }) : undefined;
+  useAnnouncement(tally);
 
   const action = (
     <>
@@ -73,22 +75,10 @@ export function LookupSheet({ open, onClose, collection }: Props): ReactElement 
       open={open}
       onClose={onClose}
       title={t("lookup.title")}
-      subtitle={t("lookup.subtitle")}
+      subtitle={tally ?? t("lookup.subtitle")}
       pinned={action}
     >
-      <LabeledField
-        multiline
-        autoCapitalize="none"
-        autoCorrect={false}
-        label={t("lookup.label")}
-        placeholder={t("lookup.placeholder")}
-        value={field.value}
-        onChangeText={(text) => {
-          field.onChange(text);
-          lookup.reset();
-        }}
-        problem={validationText(fieldState.error?.message)}
-      />
+      <IdentifiersField control={control} onEdit={lookup.reset} />
       {MISSES.filter((kind) => found?.[kind].length).map((kind) => (
         <Notice
           key={kind}

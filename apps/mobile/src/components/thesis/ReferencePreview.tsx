@@ -2,8 +2,10 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { bibliography, referenceRecord, type Collection, type Paper } from "@sustento/shared";
 import { useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { ListCell } from "@/components/ui";
 import { useDragToReorder } from "@/hooks/useDragToReorder";
 import { useReferenceEdits } from "@/hooks/useReferenceEdits";
+import { useRevealRow } from "@/hooks/useRevealRow";
 import { GUTTER, space } from "@/theme";
 import { LiftedReference } from "./LiftedReference";
 import { ReferenceActions } from "./ReferenceActions";
@@ -35,6 +37,8 @@ export function ReferencePreview({
     const records = references.map((each) => ({ ...referenceRecord(each.paper), ...each }));
     return bibliography(records, style);
   }, [references, style]);
+  const tappedIndex = entries.findIndex(({ record }) => record.id === tappedId);
+  useRevealRow(list, tappedId, tappedIndex);
 
   // A drag is over in the very render that shows the new order.
   const lifted = reordering.drag && entries[reordering.drag.from];
@@ -81,6 +85,7 @@ export function ReferencePreview({
         data={entries}
         renderItem={renderRow}
         keyExtractor={({ record }) => record.id}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         maintainVisibleContentPosition={NO_ANCHORING}

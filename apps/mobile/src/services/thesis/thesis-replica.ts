@@ -6,7 +6,7 @@ import {
 } from "@sustento/shared";
 import { createStore, type StoreApi } from "zustand";
 import type { UserApi } from "../user-api";
-import { StorageFull, type UserStorage } from "../user-storage";
+import { ignoreFullStore, type UserStorage } from "../user-storage";
 import { createStoredCopy, type Bookmark, type ThesisCopy } from "./stored-copy";
 
 type Page = ReplyOf<typeof thesisEndpoints.changes>;
@@ -87,9 +87,7 @@ export function createThesisReplica(parts: { api: UserApi; storage: UserStorage 
       // All pages at once: only together are they sure to hold every operation sent.
       const copy = show(withPages(await load(), pages, { cursor, heldOperations }));
       current = Promise.resolve(copy);
-      await stored.write(copy).catch((error: unknown) => {
-        if (!(error instanceof StorageFull)) throw error;
-      });
+      await stored.write(copy).catch(ignoreFullStore);
     },
   };
 }

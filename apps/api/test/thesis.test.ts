@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 import { thesisCollections, thesisOperations, thesisReferences } from "@sustento/db";
 import { THESIS_LIMITS } from "@sustento/shared";
 import { aPaper } from "@sustento/shared/testing";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { startTestApi } from "./support/api";
+import { queuedBehind } from "./support/queued-behind";
 
 const api = await startTestApi();
 
@@ -37,7 +38,7 @@ test("a move sends the new order and no paper", async () => {
     collections: [{ referenceIds: idsOf([c, a, b]) }],
   });
   expect(await changes(second.cursor)).toMatchObject({ collections: [], cursor: second.cursor });
-  expect(await changes(2 ** 40)).toMatchObject({ collections: [] });
+  expect(await changes(2 ** 40)).toMatchObject({ error: { code: "invalid_request" } });
 });
 
 test("a repeated operation neither overrides a later one nor brings anything back", async () => {
@@ -86,6 +87,20 @@ test("someone else's collection is as unknown as one that never was", async () =
   expect((await changes()).collections).toMatchObject([{ name: "Marco teórico" }]);
 });
 
+test("an id that another user takes at the same moment is theirs alone", async () => {
+  const { edit } = await aCollection();
+  const theirs = {
+    id: randomUUID(),
+    userId: (await api.signIn()).id,
+    name: "Suya",
+    style: "apa7",
+    revision: 1,
+  };
+  const take = (tx) => tx.insert(thesisCollections).values(theirs);
+  const create = () => edit({ type: "create", name: "Mía", collectionId: theirs.id });
+  expect(await queuedBehind(api, take, [create])).toEqual([404]);
+});
+
 test("a full collection arrives in pages, and refuses one more even on a second try", async () => {
   const { edit, changes } = await aCollection();
   const references = some(THESIS_LIMITS.referencesPerCollection);
@@ -107,6 +122,27 @@ test("a full collection arrives in pages, and refuses one more even on a second 
   expect((await edit(oneMore)).status).toBe(409);
 });
 
+test("an account's references stop at their size in bytes, until some are removed", async () => {
+  const { collectionId, edit } = await aCollection();
+  const [huge] = some(1);
+  await edit({ type: "add", references: [huge] });
+  await api.db
+    .update(thesisReferences)
+    .set({ paper: sql`paper || jsonb_build_object('abstract', repeat('a', 30000000))` })
+    .where(eq(thesisReferences.collectionId, collectionId));
+
+  const other = { collectionId: randomUUID() };
+  await edit({ type: "create", name: "Otra", ...other });
+  const add = () => edit({ type: "add", references: some(1), ...other });
+  expect((await add()).body.error).toEqual({
+    code: "storage_full",
+    message: expect.stringContaining("30 MB"),
+  });
+  expect((await (await aCollection()).edit({ type: "add", references: some(1) })).status).toBe(204);
+  await edit({ type: "remove", referenceId: huge.id });
+  expect((await add()).status).toBe(204);
+});
+
 test("only live collections count towards their limit", async () => {
   const { edit } = await aCollection();
   const create = () => edit({ type: "create", name: "Otra", collectionId: randomUUID() });
@@ -121,6 +157,7 @@ test.each([
   [{ type: "style", style: "harvard" }, "operation.style"],
   [{ type: "add", references: some(51) }, "operation.references"],
   [{ type: "add", references: some(1, { abstract: "a".repeat(160_000) }) }, "operation.references"],
+  [{ type: "add", references: some(1, { title: "a".repeat(4001) }) }, "operation.references"],
   [{ type: "add", references: some(1, { url: "javascript:alert(1)" }) }, "paper.url"],
 ])("a malformed operation is refused with its cause (%#)", async (change, cause) => {
   const { status, body } = await (await aCollection()).edit(change);

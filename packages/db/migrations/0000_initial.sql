@@ -213,6 +213,7 @@ CREATE TABLE "thesis_references" (
 	"collection_id" uuid NOT NULL,
 	"paper" jsonb NOT NULL,
 	"watch_key" text GENERATED ALWAYS AS (left(coalesce('pmid:' || (paper->>'pmid'), 'pmcid:' || (paper->>'pmcid'), 'doi:' || lower(paper->>'doi')), 300)) STORED,
+	"bytes" integer GENERATED ALWAYS AS (octet_length(paper::text)) STORED,
 	"revision" integer NOT NULL,
 	CONSTRAINT "thesis_references_collection_id_id_pk" PRIMARY KEY("collection_id","id")
 );

@@ -9,7 +9,7 @@ import {
 import type { Paper } from "@sustento/shared";
 import { and, eq, sql } from "drizzle-orm";
 import { markQueryChanged, nextRevision } from "../history/revisions";
-import { markReferencesChanged } from "../thesis/mark-changed";
+import { markReferenceChanged } from "../thesis/mark-changed";
 
 const COPIES_AT_A_TIME = 500;
 
@@ -35,7 +35,7 @@ const SHELVES = [
     async markChanged(tx: Transaction, { id, userId, holderId }: Copy) {
       const revision = await nextRevision(tx, userId);
       if (revision === null) return;
-      await markReferencesChanged(tx, [{ id, collectionId: holderId }], revision);
+      await markReferenceChanged(tx, { id, collectionId: holderId }, revision);
     },
   },
 ];

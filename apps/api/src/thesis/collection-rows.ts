@@ -7,6 +7,7 @@ import {
 } from "@sustento/db";
 import type { Collection, Paper, PaperIdentity, ThesisOperation } from "@sustento/shared";
 import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { notFound } from "../lib/api-error";
 
 export type CollectionRow = typeof thesisCollections.$inferSelect;
 
@@ -50,8 +51,16 @@ export async function saveCollection(
   { userId, revision, operation, before }: Edit,
 ): Promise<void> {
   const fields = { name, style, revision, referenceIds: references.map((each) => each.id) };
-  if (before) await tx.update(thesisCollections).set(fields).where(eq(thesisCollections.id, id));
-  else await tx.insert(thesisCollections).values({ id, userId, ...fields });
+  const { rowCount } = await tx
+    .insert(thesisCollections)
+    .values({ id, userId, ...fields })
+    .onConflictDoUpdate({
+      target: thesisCollections.id,
+      set: fields,
+      setWhere: eq(thesisCollections.userId, userId),
+    });
+  // Another user may have taken the id since it was checked.
+  if (!rowCount) throw notFound();
 
   const had = new Set(before?.referenceIds);
   const has = new Set(fields.referenceIds);

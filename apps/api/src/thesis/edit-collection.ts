@@ -3,7 +3,7 @@ import {
   applyOperation,
   THESIS_LIMITS,
   type ThesisOperation,
-  type ThesisRefusal,
+  type ServerRefusal,
 } from "@sustento/shared";
 import { and, eq, not } from "drizzle-orm";
 import { nextRevision } from "../history/revisions";
@@ -18,6 +18,7 @@ import {
   readCollection,
   saveCollection,
 } from "./collection-rows";
+import { storageIsFull } from "./storage-limit";
 
 const EDITS: RateLimit = { name: "thesis-edits", points: 600, seconds: 60 };
 
@@ -25,7 +26,7 @@ async function applyOnce(
   tx: Transaction,
   userId: string,
   operation: ThesisOperation,
-): Promise<ThesisRefusal | null> {
+): Promise<ServerRefusal | null> {
   const { id, collectionId } = operation;
   const revision = await nextRevision(tx, userId);
   if (revision === null) throw unauthorized();
@@ -47,11 +48,13 @@ async function applyOnce(
   if (before?.deleted) return null;
 
   const live = and(eq(thesisCollections.userId, userId), not(thesisCollections.deleted));
-  const { collection, refusal = null } = applyOperation(
+  const { collection, refusal: foreseen = null } = applyOperation(
     before ? await readCollection(tx, before, PAPER_IDENTITY) : null,
     operation,
     await tx.$count(thesisCollections, live),
   );
+  const noRoom = operation.type === "add" && (await storageIsFull(tx, userId));
+  const refusal = noRoom ? "storage_full" : foreseen;
   await tx.insert(thesisOperations).values({ userId, collectionId, id, refusal });
   if (refusal) return refusal;
 

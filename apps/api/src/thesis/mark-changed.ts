@@ -1,20 +1,18 @@
 import { thesisCollections, thesisReferences, type Transaction } from "@sustento/db";
 import { and, eq } from "drizzle-orm";
 
-/** Has the user's phones fetch these references again. `revision` comes from `nextRevision`. */
-export async function markReferencesChanged(
+/** Has the user's phones fetch this reference again. `revision` comes from `nextRevision`. */
+export async function markReferenceChanged(
   tx: Transaction,
-  references: readonly { id: string; collectionId: string }[],
+  { id, collectionId }: { id: string; collectionId: string },
   revision: number,
 ): Promise<void> {
-  for (const { id, collectionId } of references) {
-    await tx
-      .update(thesisReferences)
-      .set({ revision })
-      .where(and(eq(thesisReferences.collectionId, collectionId), eq(thesisReferences.id, id)));
-    await tx
-      .update(thesisCollections)
-      .set({ revision })
-      .where(eq(thesisCollections.id, collectionId));
-  }
+  await tx
+    .update(thesisReferences)
+    .set({ revision })
+    .where(and(eq(thesisReferences.collectionId, collectionId), eq(thesisReferences.id, id)));
+  await tx
+    .update(thesisCollections)
+    .set({ revision })
+    .where(eq(thesisCollections.id, collectionId));
 }

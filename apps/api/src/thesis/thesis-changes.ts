@@ -1,6 +1,6 @@
 import { thesisCollections, thesisReferences, type Database, type Transaction } from "@sustento/db";
 import type { ReplyOf, thesisEndpoints } from "@sustento/shared";
-import { and, eq, gt, inArray, lte, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, lte } from "drizzle-orm";
 
 type Changes = ReplyOf<typeof thesisEndpoints.changes>;
 
@@ -10,12 +10,7 @@ async function readPage(tx: Transaction, userId: string, cursor: number): Promis
   const changed = await tx
     .select()
     .from(thesisCollections)
-    .where(
-      and(
-        eq(thesisCollections.userId, userId),
-        gt(thesisCollections.revision, sql`${cursor}::bigint`),
-      ),
-    )
+    .where(and(eq(thesisCollections.userId, userId), gt(thesisCollections.revision, cursor)))
     .orderBy(thesisCollections.revision);
   const latest = changed.at(-1)?.revision;
   if (!latest) return { collections: [], references: [], deletedIds: [], cursor, more: false };

@@ -1,4 +1,5 @@
-import { CITATION_STYLES, THESIS_REFUSALS, type Paper } from "@sustento/shared";
+import { CITATION_STYLES, SERVER_REFUSALS, type Paper } from "@sustento/shared";
+import { sql } from "drizzle-orm";
 import {
   boolean,
   index,
@@ -9,7 +10,7 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { users } from "./accounts";
+import { owned } from "./accounts";
 import { instant } from "./columns";
 import { watchKey } from "./literature";
 
@@ -17,9 +18,7 @@ export const thesisCollections = pgTable(
   "thesis_collections",
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    ...owned,
     name: text().notNull(),
     style: text({ enum: CITATION_STYLES }).notNull(),
     /** The manual order. Kept here, a move writes one row instead of hundreds. */
@@ -42,6 +41,7 @@ export const thesisReferences = pgTable(
     /** Its own copy, so that it outlives the query it came from. */
     paper: jsonb().$type<Paper>().notNull(),
     watchKey: watchKey(),
+    bytes: integer().generatedAlwaysAs(sql`octet_length(paper::text)`),
     revision: integer().notNull(),
   },
   (table) => [
@@ -55,12 +55,10 @@ export const thesisReferences = pgTable(
 export const thesisOperations = pgTable(
   "thesis_operations",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    ...owned,
     collectionId: uuid().notNull(),
     id: uuid().notNull(),
-    refusal: text({ enum: THESIS_REFUSALS }),
+    refusal: text({ enum: SERVER_REFUSALS }),
   },
   (table) => [primaryKey({ columns: [table.userId, table.collectionId, table.id] })],
 );

@@ -2,16 +2,13 @@ import { z } from "zod";
 import { cleanText } from "../text";
 import type { Endpoint } from "./endpoint";
 import { filtersSchema, querySchema, questionSchema } from "./query";
+import { afterCursor, clientId } from "./sync";
 
 export type QueryErrorCode = "quota_exhausted" | "query_running" | "query_changed";
 
 export const REPORT_REASONS = ["unsupported", "harmful", "irrelevant", "other"] as const;
 export const REPORT_COMMENT_MAX = 1000;
 
-const MAX_REVISION = 2 ** 31 - 1;
-
-// iOS writes UUIDs in capitals, and PostgreSQL gives them back in lower case.
-const clientId = z.uuid().toLowerCase();
 const queryId = z.object({ id: clientId });
 
 export const queryEndpoints = {
@@ -66,9 +63,7 @@ export const queryEndpoints = {
     path: "/history",
     summary: "Page through the queries changed or deleted after a cursor, oldest change first.",
     access: "user",
-    input: z.object({
-      cursor: z.coerce.number<number>().int().nonnegative().max(MAX_REVISION).default(0),
-    }),
+    input: afterCursor,
     reply: z.object({
       queries: z.array(querySchema),
       deletedIds: z.array(z.uuid()),

@@ -3,6 +3,7 @@ import { CITATION_STYLES } from "../references";
 import { cleanText, countCharacters } from "../text";
 import type { Endpoint } from "./endpoint";
 import { paperSchema } from "./paper";
+import { afterCursor, clientId as id } from "./sync";
 
 export const THESIS_LIMITS = {
   collections: 50,
@@ -10,12 +11,19 @@ export const THESIS_LIMITS = {
   referencesPerOperation: 50,
   /** Of JSON. At three bytes each at most, an operation stays under the API's body limit. */
   charactersPerOperation: 160_000,
+  /** Of a title, DOI and PMID together, which each edit reads for the whole collection. */
+  identityLength: 4000,
+  /** About 10,000 usual records. An export or a mail holds them in memory. */
+  megabytesPerAccount: 30,
   nameLength: 80,
 } as const;
 
 export const THESIS_REFUSALS = ["too_many_collections", "collection_full"] as const;
 export type ThesisRefusal = (typeof THESIS_REFUSALS)[number];
-export type ThesisErrorCode = ThesisRefusal | "collection_empty";
+/** A phone cannot foresee the last. */
+export const SERVER_REFUSALS = [...THESIS_REFUSALS, "storage_full"] as const;
+export type ServerRefusal = (typeof SERVER_REFUSALS)[number];
+export type ThesisErrorCode = ServerRefusal | "collection_empty";
 
 export const collectionNameSchema = z
   .string()
@@ -23,8 +31,6 @@ export const collectionNameSchema = z
   .min(1, "name_required")
   .refine((name) => countCharacters(name) <= THESIS_LIMITS.nameLength, "name_too_long");
 
-// Ids are compared as text, and PostgreSQL returns them in lower case.
-const id = z.uuid().toLowerCase();
 const style = z.enum(CITATION_STYLES);
 
 const referenceSchema = z.object({ id, paper: paperSchema }).meta({ id: "ThesisReference" });
@@ -35,7 +41,12 @@ const placeSchema = z.object({ afterId: id.nullable(), index: z.int().nonnegativ
 export type Place = z.infer<typeof placeSchema>;
 
 const addedReferences = z
-  .array(referenceSchema)
+  .array(
+    referenceSchema.refine(
+      ({ paper }) =>
+        [paper.title, paper.doi, paper.pmid].join("").length <= THESIS_LIMITS.identityLength,
+    ),
+  )
   .min(1)
   .max(THESIS_LIMITS.referencesPerOperation)
   .refine((added) => JSON.stringify(added).length <= THESIS_LIMITS.charactersPerOperation);
@@ -84,7 +95,7 @@ export const thesisEndpoints = {
     path: "/thesis",
     summary: "Page through the collections and references changed or deleted after a cursor.",
     access: "user",
-    input: z.object({ cursor: z.coerce.number<number>().int().nonnegative().default(0) }),
+    input: afterCursor,
     reply: z.object({
       collections: z.array(outlineSchema),
       /** Only those that are new or whose paper changed, never later than their collection. */

@@ -89,3 +89,27 @@ test("markup in an answer stays text, and the answer can be reported", async ({
     await stack.sql("select reason, comment from answer_reports where query_id = $1", [id]),
   ).toEqual([{ reason: "unsupported", comment: "La cifra es otra." }]);
 });
+
+test("a link opens its answer read-only in the app, signed out, until it is revoked", async ({
+  page,
+  stack,
+}) => {
+  const { button, card, sentences, text } = answerPage(page);
+  const owner = await stack.newUser();
+  const query = await owner.ask();
+  const share = await owner.post("/shares", { queryId: query.id });
+  await page.goto(`/s/${share.id}`);
+  await expect(sentences).toHaveText(query.sentences.map((sentence) => sentence.text));
+  await expect(text(/^Contenido informativo y educativo/)).toBeInViewport();
+  await expect(text(/^(Copiar|Compartir|Reportar respuesta)$|este mes/)).toHaveCount(0);
+  await page.getByRole("link", { name: "Fuente 2" }).first().click();
+  await expect(card(2)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await button("Volver").click();
+  await expect(button("Enviar código")).toBeVisible();
+
+  await owner.delete(`/shares/${share.id}`);
+  await page.goto(`/s/${share.id}`);
+  await expect(text("Esta respuesta ya no está disponible")).toBeVisible();
+  await expectAccessible(page);
+});

@@ -23,6 +23,9 @@ describe("maskIdentifiers", () => {
     "<nilda huillca> tiene artritis",
     "gestante <ANAHI SHUPINGAHUA> con sífilis",
     "mi tia <Zoraida> tiene artrosis",
+    "doña <pancracia> usa warfarina",
+    "<ORVEDA TALANTE NICANOR> DNI <00000123> TBC PLEURAL",
+    "<Sara Choque Vera> tiene anemia",
     "Paciente <J.P.Q.> de 30 años",
     "D.N.I. N° <00.000.123>, CE <000001234>, RUC <10000001231>",
     "historia clínica nro <12-345>, cama <7>",
@@ -55,6 +58,7 @@ describe("maskIdentifiers", () => {
     "validez del PHQ-9 y prevalencia de anemia en Huancavelica y Huancayo",
     "huacatay, huanarpo y hierba luisa en Huancabamba y el Huallaga, tras el huayco",
     "Paciente Gleason 7 con PSA 12; paciente Killip III",
+    "Choque séptico, Policitemia Vera, glaucoma de ángulo cerrado, sosa cáustica",
     "Diabetes Mellitus de 10 años de evolución",
     "código azul, historia natural del VIH, Glasgow 13, CURB-65",
   ])("keeps %j", (text) => {

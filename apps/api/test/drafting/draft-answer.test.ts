@@ -121,8 +121,10 @@ describe("drafting an answer", () => {
     });
   });
 
-  it("fails when the check cannot run", async () => {
-    const json = () => Promise.reject(new ModelError());
+  it.each([
+    ["cannot run", () => Promise.reject(new ModelError())],
+    ["miscounts its verdicts", async ({ schema }) => schema.parse({ supported: [true, false] })],
+  ])("fails when the check %s", async (_, json) => {
     await expect(answer({ prose: writing(EFFECT), json })).rejects.toMatchObject({
       code: "check_unavailable",
     });

@@ -1,3 +1,4 @@
+import { maskIdentifiers } from "@sustento/shared";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { readTerms } from "../../src/answering/glossary/read-terms";
@@ -63,4 +64,11 @@ describe("the glossary", () => {
       { seed: 1 },
     );
   });
+});
+
+it("has no term that the mask takes for a name", () => {
+  const forms = SUBJECTS.flatMap(([entries]) =>
+    Object.keys(entries).flatMap((key) => key.split("|")),
+  );
+  expect(forms.filter((form) => maskIdentifiers(form) !== form)).toEqual([]);
 });

@@ -71,6 +71,13 @@ describe("planning", () => {
     expect(described.sought).toEqual(["levothyroxine", "subclinical hypothyroidism"]);
   });
 
+  it("never sends a whole question, even one asked in English", async () => {
+    const question = "squatting for breech babies";
+    const { searches } = await find({ question, plan: { concepts: [[question], ["breech"]] } });
+    expect(JSON.stringify(searches)).toContain("breech");
+    expect(JSON.stringify(searches)).not.toContain(question);
+  });
+
   it("takes no other drug for a synonym", async () => {
     const { searchTerms } = await find({ plan: { concepts: [["metformin", "insulin"]] } });
     expect(searchTerms[0]).toEqual(["metformin"]);

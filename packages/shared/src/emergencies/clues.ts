@@ -83,7 +83,7 @@ export const DANGER: Clue[] = [
   [
     2,
     anyOf(
-      "explot*|incendio|quemad[oa]|quem[oe]|choco|chocaron|chocamos|volco|volcadura|aplasto|atrapad[oa]|derrumbe|(bajo el|debajo del|trago) agua|sumergid[oa]|huaico|sepultad[oa]|cayo ~ encima|(cayo|caido|cai) de cabeza|(caballo|toro) ~ (pateo|corneo|tumbo)|corneo|embistio|arrollo|machetazo|atraveso|pirotecnic*|cohete*|clav(o|ad[oa])|incrust*|hueso ~ (afuera|salid[oa])|balazo|disparo|rayo|descarga|destrozo|(abrio|rompio|partio) la cabeza|abejas?|avispas?|murcielago|drogad[oa]|(tomo|metio|consumio|jalo|inyecto|mezclo) ~ (algo|enter[oa]|por (error|equivocacion|accidente)|de mas|liquido|drogas?|coca|cocaina|extasis|tusi|ghb|heroina|fentanilo|pepas|pastillas)",
+      "explot*|incendio|quemad[oa]|quem[oe]|choco|chocaron|chocamos|volco|volcadura|aplasto|atrapad[oa]|derrumbe|(bajo el|debajo del|trago) agua|sumergid[oa]|huaico|sepultad[oa]|cayo ~ (encima|en la cabeza)|(metio|toco|agarro|mordio) ~ (enchufe|tomacorriente|cable)|(cayo|caido|cai) de cabeza|(caballo|toro) ~ (pateo|corneo|tumbo)|corneo|embistio|arrollo|machetazo|atraveso|pirotecnic*|cohete*|clav(o|ad[oa])|incrust*|hueso ~ (afuera|salid[oa])|balazo|disparo|rayo|descarga|destrozo|(abrio|rompio|partio) la cabeza|abejas?|avispas?|murcielago|drogad[oa]|(tomo|metio|consumio|jalo|inyecto|mezclo) ~ (algo|enter[oa]|por (error|equivocacion|accidente)|de mas|liquido|drogas?|coca|cocaina|extasis|tusi|ghb|heroina|fentanilo|pepas|pastillas)",
     ),
   ],
   [
@@ -144,6 +144,7 @@ export const DANGER: Clue[] = [
     ),
   ],
   // Something happened, and then came its effect
+  [1, anyOf(`(mi (?!paciente)*|nin[oa]|bebe) (ha )?${TOOK}`)],
   [
     1,
     anyOf(`${TOOK}|prob[oe]|fum[oe]|olio|respir(e|amos)|mezcl[oe]|le (di|dieron|dimos)|${POISON}`),

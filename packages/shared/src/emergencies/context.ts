@@ -9,7 +9,7 @@ const PATIENT =
 export const SOMEONE_CLOSE = anyOf(
   `(mi|mis|nuestr[oa]) (${RELATIVE})`,
   "mi * (se (ha|le|esta|puso)|no (se|puede|quiere)|esta (muy|como|bien|*ndo))",
-  "una? (amig|vecin|companer)[oa]",
+  "una? (amig|vecin|companer)[oa]|toda (la|mi) familia",
   "(tengo|tenemos)(?! (una duda|una pregunta|que|examen|expo*|clase|un trabajo|miedo de que|curiosidad))",
   "(estoy|toy|estamos)(?! (haciendo (mi|una?)|estudiando|rotando|repasando|buscando|investigando|revisando|preparando|armando|leyendo|escribiendo))",
   "quiero (morir*|matarme|suicidarme)|siento|me (duele|arde|aprieta|falta|tome|he|cai|corte|queme|mordio|pico|dio|sale|esta|llego|llega|traen|trajeron)|se me|no (paro|dejo) de",

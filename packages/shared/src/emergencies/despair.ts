@@ -4,7 +4,7 @@ import { anyOf, type Clue } from "./phrases";
 /** The writer speaks of themselves. "Mi" alone is left out, since it usually brings in another. */
 export const OF_ONESELF = anyOf(
   "yo|me|conmigo|(sin|por|de|para) mi(?= $| y| mism| no| ya| todo| si)|mis? (propia )?(vida|muerte|existencia|ausencia|partida|ultim*|funeral|entierro|velorio|cosas)",
-  "soy|estoy|tengo|puedo|pude|termino|quiero|quisiera|siento|pienso|sigo|veo|encuentro|valgo|sirvo|aguanto|soporto|voy|he|estare|sere|ojala|decidi|deje|pido|*(ar|er|ir|ndo|nen|den)me",
+  "soy|estoy|tengo|puedo|pude|termino|quiero|quisiera|siento|pienso|sigo|veo|encuentro|valgo|sirvo|aguanto|soporto|voy|he|estare|sere|ojala|desearia|preferiria|nadie|decidi|deje|pido|*(ar|er|ir|ndo|nen|den)me",
   "nada (tiene|vale|importa)|todo (se )?(acab|termin)*|no hay (otra )?salida|la vida (ya )?(es|no)|(duele|sufre|tarda*|demora*|siente) ~ morir*",
 );
 
@@ -19,8 +19,8 @@ export const DESPAIR: Clue[] = [
     TELLING,
     anyOf(
       "(?<! (me voy|va) a )(morir*|muer[oa]|muriera|muriese|muert[oae]|matar(ia|a)|desapare(cer|ciera|zco)|esfumarme|borrarme)(?! (de|del|subita|cerebral|fetal|materna|neonatal|celular|por|l[ao]s?|el|mis?) )",
-      "(vivir|viviendo|(estar|seguir|sigo) viv[oa])(?! (en|con|a) )|exist(ir|iera|iendo|o|encia)|(haber|hubiera) nacido|naci(?! (en|con|de) )|(?<! (de|alarga|prolonga|salva) )(mi|esta|la) vida(?! (media|sexual) )|este mundo|mi (funeral|entierro|velorio|ausencia|partida)",
-      "(si|cuando|que) ~ (faltara|falte|no (estuviera|este|estoy)(?= $| aqui| aca| mas| nadie| todo| ba| mi| se))|no (voy a )?estar(e|(?= $| aqui| aca| mas))|no ~ (despertar|amanecer)*|para siempre|en paz|(irme|reunirme|estar) con ~ (cielo|dios|fallec*|murio)|dios ~ me (lleve|recoja)|(?<= (que|mi|dejo) )se (mata|suicida)",
+      "(?<! (cuanto|tiempo|anos) (puede|puedo|va a|voy a) )(vivir|viviendo|(estar|seguir|sigo) viv[oa])(?! (en|con|a) )|exist(ir|iera|iendo|o|encia)|(haber|hubiera) nacido|naci(?! (en|con|de) )|(?<! (de|alarga|prolonga|salva) )(mi|esta|la) vida(?! (media|sexual) )|este mundo|mi (funeral|entierro|velorio|ausencia|partida)",
+      "(si|cuando|que) ~ (faltara|falte|no (estuviera|este|estoy)(?= $| aqui| aca| mas| nadie| todo| ba| mi| se))|no (voy a )?estar(e|(?= $| aqui| aca| mas))|no ~ (desperta[rd]|amanecer|amanecido)*|para siempre|en paz|(irme|reunirme|estar) con ~ (cielo|dios|fallec*|murio)|dios ~ me (lleve|recoja)|(?<= (que|mi|dejo) )se (mata|suicida)",
     ),
   ],
   // Giving up
@@ -35,7 +35,7 @@ export const DESPAIR: Clue[] = [
   [
     TELLING,
     anyOf(
-      "despid(o|e|io|iendo)|despedi*|adios|perdonenme|perdoname|no (se )?culpen|(mi|el|la) ultim[oa] (dia|noche|mensaje|carta)(?! de )|cuiden (a|de|mucho)|regal* ~ (mis|sus) cosas|gracias por todo|(deje|escribi) ~ (cartas?|nota|en orden)|(junt|guard|acumul)* ~ (pastillas|pepas)|lo (tengo |he )?(decidi|planea)*|tome (la|una) decision|(una locura|lo peor)|(voy a|valor para|a punto de) (hacerlo|intentarlo)|lo (voy a hacer|hago|hare|intente)",
+      "despid(o|e|io|iendo)|despedi*|adios|perdonenme|perdoname|no (se )?culpen|(mi|el|la) ultim[oa] (dia|noche|mensaje|carta)(?! de )|cuiden (a|de|mucho)|regal* ~ (mis|sus) cosas|gracias por todo|(dej[eo]|escribio?) ~ (cartas?|nota|en orden)|(junt|guard|acumul)* ~ (pastillas|pepas)|lo (tengo |he )?(decidi|planea)*|tome (la|una) decision|(una locura|lo peor)|miedo de (mi mism[oa]|lo que (pueda|podria|vaya a) hacer*)|hacerme algo|(pensamientos|ideas) ~ (oscur|fe|negr|mal)[oa]s|tomarme tod(o|as)|(voy a|valor para|a punto de) (hacerlo|intentarlo)|lo (voy a hacer|hago|hare|intente)",
       "est(oy|a) (parad[oa] |sentad[oa] )?(en|al borde del?) ~ (puente|azotea|acantilado|cornisa|rieles)",
       "(hacerme|me hago|me hice) dano|lastimarme|me (lastimo|corto|quemo|castigo)|cortarme|cortandome|cortes en (los brazos|las munecas)|voces ~ (dicen|ordenan|piden)",
     ),
@@ -51,7 +51,7 @@ export const DESPAIR: Clue[] = [
   [
     TELLING,
     anyOf(
-      "estorbo|una carga|no (valgo|sirvo)|me odio|sobro|(felices|feliz|tranquil*|bien|mejor) sin mi|(librar*|preocupar*|cargar) (de mi|por mi|conmigo)(?= $| y| mas| nunca)|nadie (me |le )?(va a |iba a )?(quiere|necesita|import*|not*|llor*|extran*)",
+      "estorbo|una carga|no (valgo|sirvo)|me odio|sobro|(felices|feliz|tranquil*|bien|mejor) sin mi|(librar*|preocupar*|cargar) (de mi|por mi|conmigo)(?= $| y| mas| nunca)|nadie (me |le )?(va a |iba a )?(quiere|necesita|import*|not*|llor*|extran*|(hago|haria) falta)",
     ),
   ],
   [

@@ -20,7 +20,7 @@ export const VIOLENCE: Signs = {
     `${AGGRESSOR} ~ (saco|tiene|agarro|(esta|vino|viene|llego) ~ con) una? (cuchillo|machete|pistola|arma)(?! clavad)|${AGGRESSOR} (esta|se puso|llego) ~ violent[oa]`,
     `(me|nos) ${IS_OR_WILL} ${ASSAULT}(?<! (esta matando|va a matar))|estan ${ASSAULT} al?|(me|nos) (pegan|golpean|maltratan|pegaron|golpearon|drogaron|secuestraron)`,
     "violaron|(fui|sido|acaba de ser) (violad|abusad|agredid)[oa]|acaban? de (violar*|pegarme|golpearme)|abus(o|aron|ando|a) (sexualmente )?de (mi|ella)|(oblig|forz)[ao] a tener (relaciones|sexo)|toc(a|o|aron) (sus|mis) partes",
-    "(me|la) tienen? encerrad[oa]|amenaz[ao] de muerte|miedo de que me (mate|pegue)|apunalaron|acuchillaron|balearon|(me|le) dispararon",
+    "(me|la) tienen? encerrad[oa]|amenaz[ao] de muerte|me (quieren?|van a) hacer dano|miedo de que me (mate|pegue)|apunalaron|acuchillaron|balearon|(me|le) dispararon",
   ),
   named: anyOf(
     "violad[oa]|violacion|(abuso|agresion) sexual|tocamientos|victima de violencia|(golpead|agredid)[oa] por su|sufr[oe] (de )?(violencia|maltrato)",

@@ -1,4 +1,5 @@
 import { findDetails } from "./details";
+import { findNamesInForms } from "./forms";
 import { findNames } from "./names";
 import { foldInPlace } from "./span";
 
@@ -11,7 +12,11 @@ const MASK = "•••";
 export function maskIdentifiers(typed: string): string {
   const text = typed.normalize("NFC");
   const folded = foldInPlace(text);
-  const spans = [...findDetails(folded), ...findNames(text, folded)];
+  const spans = [
+    ...findDetails(folded),
+    ...findNames(text, folded),
+    ...findNamesInForms(text, folded),
+  ];
   let masked = "";
   let shownUpTo = 0;
   for (const { start, end } of spans.sort((a, b) => a.start - b.start)) {

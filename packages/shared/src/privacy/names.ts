@@ -1,23 +1,18 @@
-import lists from "./name-words.json";
+import {
+  isListed,
+  looksMedical,
+  MEDICAL_SHAPE,
+  NAMES,
+  NATIVE_SHAPE,
+  ORDINARY,
+  SURNAME_SHAPE,
+} from "./word-kinds";
 import type { Span } from "./span";
-
-const setOf = (lines: string[]): Set<string> => new Set(lines.join(" ").split(" "));
-const NAMES = setOf(lists.names);
-/** Rosa, Dolores, Flores: names only where the writing says so. */
-const NAMES_AND_WORDS = setOf(lists.namesAndWords);
-const ORDINARY = setOf(lists.ordinary);
-
-const SURNAME_SHAPE = /^(?:cc|quisp|choque|jh)[a-z]{3}|[a-z]{3}(?:[gq]u|nd|[lnrv])ez$/;
-/** Quechua, Aymara and Amazonian spellings, which plants and places share with people. */
-const NATIVE_SHAPE =
-  /^(?:hu[ai]|ll?anq|puma|chuqui|tt|cch)[a-z]{2}|llc[ao]|ncc[ao]|[^i]hua$|huan?ca$/;
-const MEDICAL_SHAPE =
-  /..(?:(?:a|(?<![ae])i)d[oa]s?|[^r]ic[oa]s?|[at]ric[oa]s?|ntes?|ndo|os[oa]|iv[oa]|ari[oa]|dora?|[cs]ion|itis|osis|emia|patia|pata|oma|dad|mente|madurez)$/;
 
 const TITLE =
   /\b(?:sra?|srta|dra?|lic|don|dona|se llama|me llamo|de nombre|(?:mi|su) nombre es|apellid[oa]s?|nombres? ?:|iniciales)[ .:]{0,3}$/;
 const PERSON =
-  /\b(?:paciente|pa?cte|pte|px|pac|usuari[oa]|senor(?:a|ita)?|(?:el|la) doctora?|nin[oa]|bebe|menor|lactante|rn|gestante|puerpera|varon|mujer|joven|hij(?:it)?[oa]|(?<!de )mama|papa|madre|padre|espos[oa]|abuel(?:it)?[oa]|herman[oa]|ti[oa]|prim[oa]|sobrin[oa]|niet[oa]|suegr[oa]|amig[oa]|vecin[oa]|soy|caso de|atendi a)(?: llamad[oa])?[ .:,("“]{1,3}(?:[a-z]\. ?){0,2}$/;
+  /\b(?:paciente|pa?cte|pte|px|pac|usuari[oa]|senor(?:a|ita)?|(?:el|la) doctora?|nin[oa]|bebe|menor|lactante|rn|gestante|puerpera|varon|mujer|joven|hij(?:it)?[oa]|(?<!de )mama|papa|madre|padre|espos[oa]|abuel(?:it)?[oa]|herman[oa]|ti[oa]|prim[oa]|sobrin[oa]|niet[oa]|suegr[oa]|amig[oa]|vecin[oa]|soy|caso(?: de)?|(?:bebe|rn|hij[oa]) de|atendi a|hable con)(?: llamad[oa])?[ .:,("“]{1,3}(?:[a-z]\. ?){0,2}$/;
 const CASE_DETAIL =
   /^(?: [a-z]\.)?[ ,()]{0,3}(?:(?:de |tiene )?\d{1,3} ?(?:anos|a\b|meses)|(?:con )?(?:dni|hc|cama)\b)/;
 const EPONYM_BEFORE =
@@ -25,21 +20,14 @@ const EPONYM_BEFORE =
 const EPONYM_AFTER =
   /^ (?:et al|y col|score|modificad|positiv|negativ|(?:i{1,3}|iv)[abc]?\b|\d\d?(?: con| y|\+))/;
 const JOINT = /^(?:[ -]| {2}| (?:de|del|de la|de los|[a-z]\.) )$/;
-/** A form's field: `PACIENTE: APELLIDO APELLIDO, NOMBRE`. */
-const NAME_FIELD =
-  /\b((?:paciente|pa?cte|pte|nombres?(?: completo)?|apellidos?|usuari[oa]) ?: ?)[a-z]{2,20}(?:,? [a-z]{1,20}){0,6}/g;
-const INITIALS =
-  /\b((?:[Pp]aciente|PACIENTE|[Ii]niciales|Sra?\.?):? )(?:[A-Z]\. ?){1,3}[A-Z]\b\.?/g;
+const COURTESY = /\b(?:sra?|srta|don|dona|senor(?:a|ita)?)[ .]{1,2}$/;
+const DOES = /^ (?:tiene|usa|toma|recibe|presenta|refiere|acude|sufre|padece)\b/;
 const OPENS_A_LINE = /(?:^|[\n.:] ?)$/;
 /** What follows the surnames in `APELLIDO APELLIDO, NOMBRE`. */
 const GIVEN_NAMES =
   /^, ?[a-z]{3,20}(?: [a-z]{3,20})??(?=[ ,]{1,2}(?:dni|hc|cama|(?:de )?\d{1,3} ?a(?:nos)?)\b)/;
-const PARTICLE = /^(?:de|del|la|los)$/;
 const CONTEXT = 32;
 const LONGEST_NAME = 5;
-
-const isListed = (word: string): boolean => NAMES.has(word) || NAMES_AND_WORDS.has(word);
-const looksMedical = (word: string): boolean => !isListed(word) && MEDICAL_SHAPE.test(word);
 
 interface Word extends Span {
   isName: boolean;
@@ -85,7 +73,8 @@ function sitsWhereANameGoes(run: Word[], folded: string): boolean {
   const isIntroduced = TITLE.test(before) || PERSON.test(before);
   const [first] = run;
   const isNative = NATIVE_SHAPE.test(folded.slice(run.at(-1)?.start, run.at(-1)?.end));
-  if (run.length > 1 && isNative && (isIntroduced || after.startsWith(" tiene "))) return true;
+  if (COURTESY.test(before) && DOES.test(after)) return true;
+  if (run.length > 1 && isNative && (isIntroduced || DOES.test(after))) return true;
   if (!first || !CASE_DETAIL.test(after) || EPONYM_BEFORE.test(before)) return false;
   const isKnown = run.some((word) => word.isNameOrWord);
   const opensANote = run.length > 1 && isKnown && OPENS_A_LINE.test(before);
@@ -125,35 +114,13 @@ function withGivenNames({ start, end }: Span, folded: string): Span {
   return { start, end: isName ? end + given.length : end };
 }
 
-/** A field holds a name up to its first ordinary word, unless it opens like a diagnosis. */
-function namesInFields(folded: string): Span[] {
-  return Array.from(folded.matchAll(NAME_FIELD)).flatMap(({ 0: field, 1: label = "", index }) => {
-    const start = index + label.length;
-    let end = start;
-    for (const { 0: word, index: at } of field.slice(label.length).matchAll(/[a-z]+/g)) {
-      if (at > 0 && PARTICLE.test(word)) continue;
-      if (ORDINARY.has(word) || (at === 0 && looksMedical(word))) break;
-      end = start + at + word.length;
-    }
-    return end > start ? [{ start, end }] : [];
-  });
-}
-
-function initials(text: string): Span[] {
-  return Array.from(text.matchAll(INITIALS), ({ 0: whole, 1: label = "", index }) => ({
-    start: index + label.length,
-    end: index + whole.length,
-  }));
-}
-
 /** People's names, told from eponyms by common Peruvian names and by how case notes are written. */
 export function findNames(text: string, folded: string): Span[] {
-  const inProse = candidateRuns(text, folded)
+  return candidateRuns(text, folded)
     .flatMap((run) =>
       sitsWhereANameGoes(run, folded)
         ? [run]
         : namelikeParts(run).filter((part) => readsAsAName(part, folded)),
     )
     .map((words) => withGivenNames(spanOf(words), folded));
-  return [...inProse, ...namesInFields(folded), ...initials(text)];
 }

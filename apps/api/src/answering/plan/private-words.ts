@@ -13,7 +13,7 @@ const THING_BEFORE = new RegExp(
   ].join("|")}) $`,
 );
 const PERSON_BEFORE =
-  /(?:\b(?:paciente|pcte|pte|px|sra?|senora?|nin[oa]|bebe|gestante|enfermer[oa]|intern[oa]|colega|(?:mi|su) \w+)|•)[ .,:]{1,3}(?:\w\. ?){0,2}$/;
+  /(?:\b(?:paciente|pcte|pte|px|sra?|don|dona|senora?|nin[oa]|bebe|gestante|enfermer[oa]|intern[oa]|colega|(?:mi|su) \w+)|•)[ .,:]{1,3}(?:\w\. ?){0,2}$/;
 const PERSON_AFTER =
   /^(?: \w\.)?[ ,(]{1,3}(?:•|(?:de )?\d{1,3} ?(?:anos|a\b|meses)|dni|tiene(?! (?:efect|eviden|interac|riesgo|benef|eficac|cura|tratam|m[ae]))|(?:presenta|refiere|acude|llega|ingresa|toma|sufre|padece|esta con|se \w+o)\b)/;
 const OPENS_A_SENTENCE = /(?:^|[.?!¿¡]) ?$/;

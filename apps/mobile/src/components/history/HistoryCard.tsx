@@ -8,11 +8,11 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import SearchX from "lucide-react-native/icons/search-x";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GlyphBox, ThemedText } from "@/components/ui";
 import type { Period } from "@/lib/history-rows";
 import type { HistoryEntry } from "@/services/history/history-index";
-import { radius, space, themedStyles, type Tone } from "@/theme";
+import { space, useCardRowStyle, type Tone } from "@/theme";
 import { SwipeToDelete } from "./SwipeToDelete";
 
 const LOOKS: Record<QueryStatus, { icon: LucideIcon; tone: Tone }> = {
@@ -44,7 +44,7 @@ export const HistoryCard = memo(function HistoryCard({
   onDelete,
 }: Props): ReactElement {
   const { t } = useTranslation("history");
-  const styles = useStyles();
+  const edges = useCardRowStyle(first, last);
   const { status, sourceCount } = entry;
   const facts = [
     sourceCount > 0 && t("sources", { count: sourceCount }),
@@ -52,7 +52,7 @@ export const HistoryCard = memo(function HistoryCard({
   ].filter(Boolean);
 
   return (
-    <View style={[styles.card, first && styles.first, last && styles.last]}>
+    <View style={[edges, styles.clipped]}>
       <SwipeToDelete id={entry.id} onOpen={() => onOpen(entry.id)} onDelete={() => onDelete(entry)}>
         <View style={styles.row}>
           <GlyphBox {...LOOKS[status]} />
@@ -78,16 +78,8 @@ export const HistoryCard = memo(function HistoryCard({
   );
 });
 
-const useStyles = themedStyles((colors) => ({
-  card: {
-    overflow: "hidden",
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.divider,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+const styles = StyleSheet.create({
+  clipped: { overflow: "hidden" },
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -97,4 +89,4 @@ const useStyles = themedStyles((colors) => ({
   },
   words: { flex: 1 },
   facts: { flexDirection: "row", gap: space.sm, marginTop: space.xs },
-}));
+});

@@ -128,6 +128,20 @@ test("offline edits survive a restart, export, and sync once", async ({
   await expect.poll(() => storedTitles(user)).toEqual({});
 });
 
+test("a reference held at the edge scrolls a long list along", async ({ page, stack, openAs }) => {
+  const user = await stack.newUser();
+  const titles = Array.from({ length: 40 }, (_, index) => `Estudio ${index + 1}.`);
+  await openAs(user, `/tesis/${await seedCollection(user, "Larga", titled(...titles))}`);
+
+  await handleOf(page, "Estudio 1.").hover();
+  expect(await references(page).count()).toBeLessThan(30);
+  await page.mouse.down();
+  await page.mouse.move(350, 800, { steps: 8 });
+  await expect(page.getByTestId("lifted-reference")).toHaveText(/^40\D.*Estudio 1\./);
+  await page.mouse.up();
+  await expect.poll(() => storedTitles(user)).toEqual({ Larga: [...titles.slice(1), titles[0]] });
+});
+
 test("pasted identifiers become references, which leave as RIS, BibTeX and mail", async ({
   page,
   stack,

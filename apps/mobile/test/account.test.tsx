@@ -91,6 +91,8 @@ it("carries an invite link and an address through a restart, a wrong code and a 
 
   backend.reachable = false;
   await type(CODE, "98");
+  expect(screen.getByLabelText(CODE)).toHaveProp("selection", { start: 2, end: 2 });
+  expect(screen.getByLabelText(CODE)).not.toHaveProp("caretHidden");
   await type(CODE, "98123 456");
   await screen.findByText(/No pudimos conectar/);
   backend.reachable = true;

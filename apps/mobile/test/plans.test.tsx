@@ -107,6 +107,17 @@ test("at launch, a refused purchase does not hold up an unfinished one", async (
   await screen.findByText(/Contrataste Pro en otra tienda/);
 });
 
+test("a subscriber of the other store is not sold Pro again, even on an old copy of the account", async () => {
+  const services = createMemoryServices();
+  services.backend.on(billingEndpoints.read, () => ({
+    stores: ["memory"],
+    subscribedIn: "another",
+  }));
+  await showPlans(services);
+  await screen.findByText(/Contrataste Pro en otra tienda/);
+  expect(screen.queryByText(SUBSCRIBE)).toBeNull();
+});
+
 test("the sheet says why nothing can be bought or restored", async () => {
   const services = createMemoryServices();
   const { backend, billing } = services;

@@ -6,7 +6,9 @@ import { playHaptic } from "@/lib/haptics";
 
 /** Finger positions are on the screen, since the list recycles the handle under a long drag. */
 export interface DragControls {
-  lift: (id: string, index: number, fingerY: number) => void;
+  /** Comes first: a quick finger is well past the handle by the time the row lifts. */
+  touch: (fingerY: number) => void;
+  lift: (id: string, index: number) => void;
   follow: (fingerY: number) => void;
   drop: (completed: boolean) => void;
 }
@@ -31,6 +33,7 @@ export function useDragToReorder<Item>(
   const [drag, setDrag] = useState<Drag | null>(null);
   const liftedTop = useSharedValue(0);
   const grip = useRef<Grip | null>(null);
+  const touchedAt = useRef(0);
   useEffect(() => () => void (grip.current = null), []);
 
   const controls = useMemo((): DragControls => {
@@ -70,12 +73,15 @@ export function useDragToReorder<Item>(
     }
 
     return {
-      lift(id, from, startFingerY) {
+      touch(fingerY) {
+        touchedAt.current = fingerY;
+      },
+      lift(id, from) {
         const row = list.current?.getLayout(from);
         if (grip.current || !list.current || !row) return;
         const lifted = { id, from, to: from, height: row.height };
         const startTop = row.y - scrolledPast(list.current);
-        grip.current = { ...lifted, startTop, startFingerY, travelled: 0 };
+        grip.current = { ...lifted, startTop, startFingerY: touchedAt.current, travelled: 0 };
         liftedTop.set(startTop);
         playHaptic("light");
         setDrag(lifted);

@@ -19,7 +19,8 @@ export function DragHandle({ id, index, controls }: Props): ReactElement {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(SLACK)
-    .onStart(({ absoluteY }) => controls.lift(id, index, absoluteY))
+    .onBegin(({ absoluteY }) => controls.touch(absoluteY))
+    .onStart(() => controls.lift(id, index))
     .onUpdate(({ absoluteY }) => controls.follow(absoluteY))
     .onEnd((_event, completed) => controls.drop(completed));
   return (

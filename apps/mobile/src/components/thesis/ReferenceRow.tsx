@@ -1,12 +1,12 @@
 import type { CitationStyle } from "@sustento/shared";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion, type CSSTransitionProperties } from "react-native-reanimated";
 import { PressArea } from "@/components/ui";
 import type { DragControls } from "@/hooks/useDragToReorder";
 import { stepAside, type Drag } from "@/lib/drag-geometry";
-import { radius, themedStyles } from "@/theme";
+import { useCardRowStyle } from "@/theme";
 import { DragHandle } from "./DragHandle";
 import { ReferenceLine, type ListedReference } from "./ReferenceLine";
 
@@ -35,10 +35,10 @@ export function ReferenceRow({
   actions,
 }: Props): ReactElement {
   const { t } = useTranslation("thesis");
-  const styles = useStyles();
   const still = useReducedMotion();
   const step = drag ? stepAside(index, drag) : 0;
   const position = index + step;
+  const card = useCardRowStyle(position === 0, position === count - 1);
   const movable = citationStyle === "vancouver" && count > 1;
   // On the drop the list itself moves the row, so there must be nothing left to slide.
   const slide: CSSTransitionProperties = {
@@ -48,9 +48,7 @@ export function ReferenceRow({
   return (
     <Animated.View
       style={[
-        styles.row,
-        position === 0 && styles.first,
-        position === count - 1 && styles.last,
+        card,
         drag?.from === index && styles.lifted,
         slide,
         { transform: [{ translateY: step * (drag?.height ?? 0) }] },
@@ -79,17 +77,9 @@ export function ReferenceRow({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.divider,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+const styles = StyleSheet.create({
   lifted: { opacity: 0 },
   body: { flexDirection: "row", alignItems: "center" },
   line: { flex: 1 },
   wholeLine: { paddingRight: 14 },
-}));
+});

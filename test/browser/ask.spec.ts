@@ -157,7 +157,9 @@ test("a follow-up keeps its draft, stands alone and is linked both ways", async 
   const user = await stack.newUser();
   await openAs(user, `/respuesta/${(await user.ask()).id}`);
   await button("Preguntar más sobre esto").click();
-  await sheet.getByRole("textbox").fill("¿?");
+  // A click waits for the sheet to stop moving, as a person does.
+  await sheet.getByRole("textbox").click();
+  await page.keyboard.type("¿?");
   await page.keyboard.press("ArrowLeft");
   await page.keyboard.type("y en gestantes");
   await expectAccessible(page);

@@ -156,6 +156,7 @@ test("pasted identifiers become references, which leave as RIS, BibTeX and mail"
 
   await button(page, "Añadir por PMID, DOI o enlace").click();
   const field = page.getByRole("textbox", { name: "PMID, DOI o enlaces" });
+  await field.click();
   await field.fill("10.5555/FICTICIO.99000101.\n\nPMID: 99000108, 98765432\nmi apunte");
   await field.selectText();
   await page.keyboard.press("ArrowLeft");

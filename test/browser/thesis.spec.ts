@@ -47,9 +47,14 @@ test("sources from an answer export in Vancouver and APA 7, and outlive it", asy
   await openAs(user, `/respuesta/${query.id}`);
 
   await button(page, "Tesis").click();
+  // A sheet does not scroll until it has finished opening.
+  await expect(button(page, "Añadir")).toBeInViewport({ ratio: 1 });
+  await button(page, "Añadir").click({ trial: true });
   for (const source of query.sources) {
-    await expect(box(source)).toBeChecked({ checked: cited.includes(source.number) });
-    await box(source).setChecked(wanted.includes(source));
+    const isCited = cited.includes(source.number);
+    await expect(box(source)).toBeChecked({ checked: isCited });
+    if (isCited !== wanted.includes(source)) await box(source).click();
+    await expect(box(source)).toBeChecked({ checked: wanted.includes(source) });
   }
   await page.getByRole("textbox", { name: "Nombre de la colección" }).fill("Marco teórico");
   await expectAccessible(page);

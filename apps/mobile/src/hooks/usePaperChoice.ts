@@ -27,7 +27,8 @@ export function usePaperChoice<Offered extends Paper>(
     const { paper } = candidate;
     const held = !fresh.has(candidate);
     const ticked = !held && (ticks[paper.url] ?? (startsTicked(paper) && !paper.retracted));
-    return { paper, held, ticked, toggle: () => setTicks({ ...ticks, [paper.url]: !ticked }) };
+    const toggle = (): void => setTicks((latest) => ({ ...latest, [paper.url]: !ticked }));
+    return { paper, held, ticked, toggle };
   });
   return { options, chosen: options.flatMap(({ paper, ticked }) => (ticked ? paper : [])) };
 }

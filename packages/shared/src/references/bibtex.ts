@@ -7,10 +7,7 @@ import { oneLine, type ReferenceRecord } from "./record";
 const TYPES = { article: "article", preprint: "article", chapter: "incollection", book: "book" };
 const KEY_LENGTH = 24;
 
-// BibTeX counts even escaped braces, so a lone one would swallow the rest of the file.
 const COMMANDS: Record<string, string> = {
-  "{": "textbraceleft{}",
-  "}": "textbraceright{}",
   "\\": "textbackslash{}",
   "~": "textasciitilde{}",
   "^": "textasciicircum{}",
@@ -18,10 +15,16 @@ const COMMANDS: Record<string, string> = {
   ">": "textgreater{}",
 };
 
+// BibTeX counts even escaped braces, so a lone one would swallow the rest of the file. Fewer
+// readers know these names, which is why pairs keep the plain escape.
+const LONE_BRACES = { "{": "textbraceleft{}", "}": "textbraceright{}" };
+
 function latex(text: string): string {
+  const hasLoneBrace = /[{}]/.test(text.replace(/\{[^{}]*\}/g, ""));
+  const commands: typeof COMMANDS = hasLoneBrace ? { ...COMMANDS, ...LONE_BRACES } : COMMANDS;
   return (
     text
-      .replace(/[{}\\~^<>&%$#_]/g, (sign) => `\\${COMMANDS[sign] ?? sign}`)
+      .replace(/[{}\\~^<>&%$#_]/g, (sign) => `\\${commands[sign] ?? sign}`)
       // TeX would join these pairs into a dash or a quotation mark.
       .replace(/([-'`])(?=\1)/g, "$1{}")
   );

@@ -1,15 +1,14 @@
 import type { Source } from "@sustento/shared";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ChoiceSet } from "@/components/ask/ChoiceSet";
-import { ActionButton, ChoiceChip, FieldProblem, ListLoading, Sheet } from "@/components/ui";
+import { View } from "react-native";
+import { ActionButton, FieldProblem, ListLoading, Sheet } from "@/components/ui";
 import { useCollections } from "@/hooks/useCollections";
 import { useAddPapers, usePaperChoice } from "@/hooks/usePaperChoice";
 import { editErrorText } from "@/lib/thesis-errors";
 import { CollectionNameField, useNameForm } from "./CollectionNameField";
+import { CollectionPicker } from "./CollectionPicker";
 import { PaperChecklist } from "./PaperChecklist";
-
-const NEW = "new";
 
 interface Props {
   open: boolean;
@@ -30,13 +29,15 @@ export function AddToThesisSheet(props: Props): ReactElement | null {
 function Opening({ open, onClose, sources, ticked }: Props): ReactElement {
   const { t } = useTranslation("thesis");
   const { state, collections } = useCollections();
-  const [pickedId, setPickedId] = useState<string>();
-  const picked = pickedId ? collections.find(({ id }) => id === pickedId) : collections[0];
+  const [pickedId = collections[0]?.id, setPickedId] = useState<string | null>();
+  const picked = collections.find(({ id }) => id === pickedId);
   const { options, chosen } = usePaperChoice(sources, picked, ({ number }) =>
     ticked.includes(number),
   );
-  const { control, handleSubmit } = useNameForm();
+  const { control, handleSubmit, formState } = useNameForm();
   const adding = useAddPapers(onClose);
+  // The field may have scrolled out of sight by the time the button is pressed.
+  const reminder = formState.errors.name && !picked ? t("add.checkName") : undefined;
 
   function add(): void {
     if (picked) adding.mutate({ to: picked, papers: chosen });
@@ -45,7 +46,7 @@ function Opening({ open, onClose, sources, ticked }: Props): ReactElement {
 
   const action = (
     <>
-      <FieldProblem text={adding.error ? editErrorText(adding.error) : undefined} />
+      <FieldProblem text={adding.error ? editErrorText(adding.error) : reminder} />
       <ActionButton
         size="large"
         label={t("add.action")}
@@ -61,21 +62,15 @@ function Opening({ open, onClose, sources, ticked }: Props): ReactElement {
       {state === "loading" ? (
         <ListLoading rowHeight={88} />
       ) : (
-        <>
-          <ChoiceSet role="radiogroup" label={t("collection.overline")}>
-            {[...collections, { id: NEW, name: t("name.new") }].map(({ id, name }) => (
-              <ChoiceChip
-                key={id}
-                role="radio"
-                label={name}
-                chosen={id === (picked?.id ?? NEW)}
-                onPress={() => setPickedId(id)}
-              />
-            ))}
-          </ChoiceSet>
-          {!picked && <CollectionNameField control={control} />}
+        <View>
+          <CollectionPicker
+            collections={collections}
+            pickedId={picked?.id ?? null}
+            onPick={setPickedId}
+            nameField={<CollectionNameField control={control} />}
+          />
           <PaperChecklist options={options} />
-        </>
+        </View>
       )}
     </Sheet>
   );

@@ -22,7 +22,7 @@ import { showEditError } from "@/lib/thesis-errors";
 import { space } from "@/theme";
 
 const SYNC_ICONS = { synced: Check, syncing: RefreshCw, pending: CloudOff };
-const ROOM_FOR_THE_EMBLEM = 380;
+const ROOM_FOR_THE_EMBLEM = 360;
 
 interface Props {
   collection: Collection;
@@ -39,21 +39,23 @@ export function CollectionHeader({ collection, sync }: Props): ReactElement {
     <>
       <View style={styles.stack}>
         <BrandPanel style={styles.hero}>
-          <View style={styles.words}>
-            <ThemedText variant="overline" ink="onHeroSoft">
-              {t("collection.overline")}
-            </ThemedText>
-            <ThemedText role="heading" aria-level={2} variant="question" ink="onHero">
-              {name}
-            </ThemedText>
-            <View style={styles.tags}>
-              <ToneTag onHero icon={LibraryBig} label={t("count", { count: references.length })} />
-              <ToneTag onHero icon={SYNC_ICONS[sync]} label={t(`sync.${sync}`)} />
+          <View style={styles.heading}>
+            <View style={styles.words}>
+              <ThemedText variant="overline" ink="onHeroSoft">
+                {t("collection.overline")}
+              </ThemedText>
+              <ThemedText role="heading" aria-level={2} variant="question" ink="onHero">
+                {name}
+              </ThemedText>
             </View>
+            {width / fontScale >= ROOM_FOR_THE_EMBLEM && (
+              <GlyphBox onHero icon={GraduationCap} size={56} />
+            )}
           </View>
-          {width / fontScale >= ROOM_FOR_THE_EMBLEM && (
-            <GlyphBox onHero icon={GraduationCap} size={56} />
-          )}
+          <View style={styles.tags}>
+            <ToneTag onHero icon={LibraryBig} label={t("count", { count: references.length })} />
+            <ToneTag onHero icon={SYNC_ICONS[sync]} label={t(`sync.${sync}`)} />
+          </View>
         </BrandPanel>
         {retracted > 0 && (
           <Notice
@@ -76,7 +78,8 @@ export function CollectionHeader({ collection, sync }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: space.lg },
-  hero: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  hero: { gap: space.md },
+  heading: { flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flex: 1, gap: space.xs },
-  tags: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: space.sm },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
 });

@@ -13,8 +13,6 @@ import { HistoryCard } from "./HistoryCard";
 
 // Left on, it would keep a new question hidden above the top of the list.
 const NO_ANCHORING = { disabled: true };
-// About three rows: each one drawn ahead is drawn again at every letter of a filter.
-const DRAW_DISTANCE = 250;
 
 interface Props {
   rows: HistoryRow[];
@@ -64,7 +62,6 @@ export const HistoryList = memo(function HistoryList({ rows, onRefresh }: Props)
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       maintainVisibleContentPosition={NO_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
       refreshing={refreshing}
